@@ -1,0 +1,33 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ESM_ONLY = 'supercluster|kdbush|geokdbush|flatqueue|tinyqueue';
+
+const phone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: 'apps/mobile',
+  testMatch,
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ESM_ONLY}|`),
+  ),
+});
+
+const ADAPTER_TESTS = '<rootDir>/adapters/**/*.test.{ts,tsx}';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{apps,packages,dev}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/apps/mobile/adapters/'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
+    },
+    phone('ios', [ADAPTER_TESTS, '<rootDir>/src/**/*.test.tsx']),
+    phone('android', [ADAPTER_TESTS]),
+  ],
+};
