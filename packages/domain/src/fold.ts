@@ -1,0 +1,13 @@
+const ACCENTED = 'áàâãäåéèêëíìîïóòôõöúùûüçñýÿ';
+const PLAIN = 'aaaaaaeeeeiiiiooooouuuucnyy';
+const ACCENT = new RegExp(`[${ACCENTED}]|[\\u0300-\\u036f]`, 'g');
+
+/**
+ * Lower case without accents, for comparing and sorting. A table does it because `normalize` and
+ * `localeCompare` are very slow on Android.
+ */
+export const fold = (text: string): string =>
+  text.toLowerCase().replace(ACCENT, (letter) => PLAIN.charAt(ACCENTED.indexOf(letter)));
+
+/** The folded runs of letters and digits. */
+export const foldedWords = (text: string): string[] => fold(text).match(/[a-z0-9]+/g) ?? [];
