@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function addDrawCommands(_program: Command, _ingest: Command): void {}
