@@ -22,3 +22,8 @@ const seatSchema = z
 export type MunicipalitySeat = z.infer<typeof seatSchema>;
 
 export const MUNICIPALITY_SEATS = readDataTable('municipalities.tsv', seatSchema);
+
+const SEATS_BY_CODE = new Map(MUNICIPALITY_SEATS.map((seat) => [seat.code, seat]));
+
+export const municipalityByCode = (code: string): MunicipalitySeat | undefined =>
+  SEATS_BY_CODE.get(code);

@@ -1,0 +1,33 @@
+import { foldedWords } from '@sorte-perto/domain/fold';
+import { z } from 'zod';
+
+import { municipalityByCode, type MunicipalitySeat } from './municipalitySeats';
+import { readDataTable } from './readDataTable';
+
+const PREFIXES = readDataTable(
+  'postcode-prefixes.tsv',
+  z.object({ prefix: z.string(), postal_locality: z.string(), municipality_code: z.string() }),
+);
+
+const CODES = new Map(
+  PREFIXES.map((row) => [
+    row.prefix + foldedWords(row.postal_locality).join(''),
+    row.municipality_code,
+  ]),
+);
+
+/** Some prefixes cross a border, and then the postal locality decides. */
+export function municipalityOfPostcode(
+  postcode: string,
+  locality: string,
+): MunicipalitySeat | undefined {
+  const prefix = postcode.slice(0, 4);
+  const code = CODES.get(prefix + foldedWords(locality).join('')) ?? CODES.get(prefix);
+  return municipalityByCode(code ?? '');
+}
+
+/** The four-digit postcodes that belong mainly to this municipality. */
+export const prefixesOfMunicipality = (code: string): string[] =>
+  PREFIXES.filter((row) => row.municipality_code === code && !row.postal_locality).map(
+    (row) => row.prefix,
+  );
