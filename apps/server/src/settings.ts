@@ -8,6 +8,11 @@ const commaList = (text: string): string[] =>
     .map((item) => item.trim())
     .filter(Boolean);
 
+const TRUST_PROXY_RULE = "must be true, false or the proxies' addresses, such as 10.0.0.0/8";
+const namedRange = z.enum(['loopback', 'linklocal', 'uniquelocal']);
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), namedRange]);
+const proxyListSchema = z.string().transform(commaList).pipe(proxySchema.array());
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string('is required, such as postgres://user:password@localhost/sorte_perto')
@@ -22,9 +27,12 @@ const settingsSchema = z.object({
   POSTCODES_SOURCE: z.string().optional(),
   // Mobile carriers put many players behind one address.
   RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(6000),
-  // A count of proxies, true or false, or their addresses.
+  MAX_SOCKETS: z.coerce.number('must be a number').int().positive().default(20_000),
   TRUST_PROXY: z
-    .union([z.coerce.number().int().nonnegative(), z.stringbool(), z.string().transform(commaList)])
+    .union(
+      [z.stringbool({ truthy: ['true'], falsy: ['false'] }), proxyListSchema],
+      TRUST_PROXY_RULE,
+    )
     .default(false),
   CORS_ORIGINS: z.string().transform(commaList).default([]),
 });
