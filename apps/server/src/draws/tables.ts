@@ -28,3 +28,12 @@ export const draws = pgTable(
     index('draws_sync_order').on(table.updatedAt, table.id),
   ],
 );
+
+export type DrawRow = typeof draws.$inferSelect;
+
+/** The newest draw of each game according to the operator's feed. */
+export const feedDraws = pgTable('feed_draws', {
+  game: text().$type<GameId>().primaryKey(),
+  drawNumber: text().notNull(),
+  firstSeenAt: timestamp(INSTANT).notNull(),
+});

@@ -1,0 +1,29 @@
+import { GAMES, type GameId } from '@sorte-perto/domain/games';
+
+import { Refusal } from '../Refusal';
+
+import { quoted } from './quoted';
+
+/** What identifies a draw, however it arrives. */
+export const drawName = ({ game, drawNumber }: { game: string; drawNumber: string }): string =>
+  `${game} ${drawNumber}`;
+
+export const ordinalOf = (drawNumber: string): number => parseInt(drawNumber, 10);
+
+export const yearOf = (drawNumber: string): number => Number(drawNumber.slice(-4));
+
+export const highestNumberFirst = (a: string, b: string): number =>
+  yearOf(b) - yearOf(a) || ordinalOf(b) - ordinalOf(a);
+
+/** As the operator writes it: three digits for a draw, two for a football contest. */
+export function formatDrawNumber(game: GameId, ordinal: number, year: number): string {
+  const digits = GAMES[game].key.kind === 'signs' ? 2 : 3;
+  return `${String(ordinal).padStart(digits, '0')}/${year}`;
+}
+
+/** The one spelling under which a draw is stored, so that `36/2024` is `036/2024`. */
+export function readDrawNumber(game: GameId, text: string): string {
+  const [, ordinal, year] = /^0*([1-9]\d{0,2}) ?\/ ?((?:19|20)\d\d)$/.exec(text.trim()) ?? [];
+  if (!ordinal) throw new Refusal(`the draw number ${quoted(text)} is not like 036/2024`);
+  return formatDrawNumber(game, Number(ordinal), Number(year));
+}
