@@ -46,6 +46,10 @@ export async function createApp(settings: Settings): Promise<App> {
     reply.header('cache-control', 'no-store');
     done();
   });
+  app.addHook('preClose', async () => {
+    // Or a connection that is busy now would idle for a minute after its reply, and delay the stop.
+    app.server.keepAliveTimeout = 1;
+  });
 
   await app.register(helmet, {
     contentSecurityPolicy: {
