@@ -31,6 +31,16 @@ export interface OperatorSite {
   close: () => Promise<void>;
 }
 
+let madeUp = { hour: '', draws: [] as MadeUpDraw[] };
+
+/** Draws appear on the hour, so a year of them need not be made up for every request. */
+function drawsUpToNow(): MadeUpDraw[] {
+  const now = new Date();
+  const hour = now.toISOString().slice(0, 13);
+  if (madeUp.hour !== hour) madeUp = { hour, draws: madeUpDraws(now) };
+  return madeUp.draws;
+}
+
 function route(path: string, form: string, draws: MadeUpDraw[]): [SiteRequest, string] {
   if (path === '/web/SCRss/rssFeedCartRes') return [{ subject: 'feed' }, resultsFeed(draws)];
 
@@ -55,7 +65,7 @@ export async function startOperatorSite({
 }: { port?: number; draws?: MadeUpDraw[] } = {}): Promise<OperatorSite> {
   async function answer(incoming: IncomingMessage, response: ServerResponse): Promise<void> {
     const form = await text(incoming);
-    const [request, body] = route(incoming.url ?? '', form, site.draws ?? madeUpDraws(new Date()));
+    const [request, body] = route(incoming.url ?? '', form, site.draws ?? drawsUpToNow());
     site.requests.push(request);
     const reply = (await site.fault?.(body, request)) ?? body;
     if (typeof reply === 'number') return void response.writeHead(reply).end();

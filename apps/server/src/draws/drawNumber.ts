@@ -1,9 +1,5 @@
 import { GAMES, type GameId } from '@sorte-perto/domain/games';
 
-import { Refusal } from '../Refusal';
-
-import { quoted } from './quoted';
-
 /** What identifies a draw, however it arrives. */
 export const drawName = ({ game, drawNumber }: { game: string; drawNumber: string }): string =>
   `${game} ${drawNumber}`;
@@ -21,9 +17,11 @@ export function formatDrawNumber(game: GameId, ordinal: number, year: number): s
   return `${String(ordinal).padStart(digits, '0')}/${year}`;
 }
 
-/** The one spelling under which a draw is stored, so that `36/2024` is `036/2024`. */
-export function readDrawNumber(game: GameId, text: string): string {
-  const [, ordinal, year] = /^0*([1-9]\d{0,2}) ?\/ ?((?:19|20)\d\d)$/.exec(text.trim()) ?? [];
-  if (!ordinal) throw new Refusal(`the draw number ${quoted(text)} is not like 036/2024`);
-  return formatDrawNumber(game, Number(ordinal), Number(year));
+/** Neither side may touch a digit or slash, or part of a date would pass for a number. */
+const DRAW_NUMBER = /(?<![\d/])0*([1-9]\d{0,2}) ?\/ ?((?:19|20)\d\d)(?![\d/])/;
+
+/** The first draw number in `text`, spelled as it is stored: `36/2024` is `036/2024`. */
+export function findDrawNumber(game: GameId, text: string): string | undefined {
+  const [, ordinal, year] = DRAW_NUMBER.exec(text) ?? [];
+  return ordinal && formatDrawNumber(game, Number(ordinal), Number(year));
 }

@@ -3,7 +3,7 @@ import { gameIdSchema, prizeTierSchema } from '@sorte-perto/domain/draw';
 import { z } from 'zod';
 
 import { Refusal } from '../../Refusal';
-import { readDrawNumber } from '../drawNumber';
+import { findDrawNumber } from '../drawNumber';
 import { quoted } from '../quoted';
 
 import { validateKey } from './validateKey';
@@ -57,8 +57,6 @@ const incomingDrawSchema = z.object({
   correctedAt: moment.nullish(),
 });
 
-/** A draw as an import file or a page gives it. */
-export type IncomingDraw = z.input<typeof incomingDrawSchema>;
 /** A draw that may be published: checked, and spelled as it is stored. */
 export type ValidDraw = z.output<typeof incomingDrawSchema>;
 
@@ -74,7 +72,8 @@ export function validateDraw(incoming: unknown, now: Date): ValidDraw {
 
   const { game, drawDate, matches } = draw;
   if (drawDate > lisbonDay(now)) throw new Refusal(`the date ${drawDate} is in the future`);
-  const drawNumber = readDrawNumber(game, draw.drawNumber);
+  const drawNumber = findDrawNumber(game, draw.drawNumber);
+  if (!drawNumber) throw new Refusal(`the number ${quoted(draw.drawNumber)} is not like 036/2024`);
   const key = validateKey(game, draw);
   const results = key.numbers.length;
   if (![0, results, results + key.extras.length].includes(matches.length)) {
