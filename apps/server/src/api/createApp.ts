@@ -1,7 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { DATASET_HEADER, TOTAL_COUNT_HEADER } from '@sorte-perto/domain/sync';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -10,6 +9,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 
@@ -30,6 +30,21 @@ const BODY_LIMIT_BYTES = 1024;
 const RECEIVE_TIMEOUT_MS = 15_000;
 const PREFLIGHT_LIFE_SECONDS = 7200;
 
+/** Made once: Fastify's plugin does it for each request, at a tenth of a cached reply's cost. */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  // These concern only HTML pages, and most replies are little more than their headers.
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 /** Fastify with what every route shares. Its logger stays off, as it records players' addresses. */
 export async function createApp(settings: Settings): Promise<App> {
   const app = fastify({
@@ -42,21 +57,15 @@ export async function createApp(settings: Settings): Promise<App> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('preClose', async () => {
     // Or a connection that is busy now would idle for a minute after its reply, and delay the stop.
     app.server.keepAliveTimeout = 1;
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-  });
   await app.register(cors, {
     origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

@@ -13,7 +13,7 @@ import {
   subscribeSchema,
   unsubscribeSchema,
 } from './routeSchemas';
-import { subscriptionKey } from './subscriptionKey';
+import { bearerKey } from './subscriptionKey';
 import {
   acknowledge,
   createSubscription,
@@ -23,9 +23,6 @@ import {
 
 /** A phone subscribes once and its row stays a year, so this gets a part of the rate limit. */
 const SUBSCRIBING_SHARE = 0.1;
-
-const keyOf = ({ authorization }: { authorization: string }): string =>
-  subscriptionKey(authorization.slice('Bearer '.length));
 
 const answerUnknown = (reply: FastifyReply): FastifyReply =>
   reply.code(404).send({ message: 'There is no such subscription.' });
@@ -42,22 +39,22 @@ export function addPushRoutes(app: App, { settings, db }: CommandContext): void 
   );
 
   app.put(PUSH_PATHS.subscription, { schema: retagSchema }, async ({ headers, body }, reply) => {
-    const exists = await retagSubscription(db, keyOf(headers), body.tags);
+    const exists = await retagSubscription(db, bearerKey(headers), body.tags);
     return exists ? reply.code(204).send() : answerUnknown(reply);
   });
 
   app.delete(PUSH_PATHS.subscription, { schema: unsubscribeSchema }, async ({ headers }, reply) => {
-    await deleteSubscription(db, keyOf(headers));
+    await deleteSubscription(db, bearerKey(headers));
     return reply.code(204).send();
   });
 
   app.get(PUSH_PATHS.messages, { schema: collectSchema }, async ({ headers }, reply) => {
-    const messages = await collect(keyOf(headers));
+    const messages = await collect(bearerKey(headers));
     return messages ? sendPacked(reply, messages) : answerUnknown(reply);
   });
 
   app.delete(PUSH_PATHS.messages, { schema: acknowledgeSchema }, async (request, reply) => {
-    const exists = await acknowledge(db, keyOf(request.headers), request.query.upTo);
+    const exists = await acknowledge(db, bearerKey(request.headers), request.query.upTo);
     return exists ? reply.code(204).send() : answerUnknown(reply);
   });
 }

@@ -12,12 +12,12 @@ type Areas = Omit<RetailerPage, 'retailers'>;
 
 export const NO_AREAS: Areas = { districts: [], municipalities: [] };
 
-export const servedRetailer = (row: typeof retailers.$inferSelect): Retailer => ({
+const servedRetailer = (row: typeof retailers.$inferSelect): Retailer => ({
   ...row,
   updatedAt: row.updatedAt.toISOString(),
 });
 
-export async function countedAreas(db: Queryable): Promise<Areas> {
+async function countedAreas(db: Queryable): Promise<Areas> {
   const retailerCount = count(retailers.id);
   const isActive = eq(retailers.active, true);
   return {
