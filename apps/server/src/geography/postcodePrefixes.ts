@@ -1,4 +1,5 @@
 import { foldedWords } from '@sorte-perto/domain/fold';
+import type { TerritoryId } from '@sorte-perto/domain/territory';
 import { z } from 'zod';
 
 import { municipalityByCode, type MunicipalitySeat } from './municipalitySeats';
@@ -31,3 +32,8 @@ export const prefixesOfMunicipality = (code: string): string[] =>
   PREFIXES.filter((row) => row.municipality_code === code && !row.postal_locality).map(
     (row) => row.prefix,
   );
+
+export function territoryOfPostcode(postcode: string): TerritoryId {
+  if (postcode < '9000') return 'mainland';
+  return postcode < '9500' ? 'madeira' : 'azores';
+}

@@ -1,0 +1,38 @@
+import { wordSet } from '../wordSet';
+
+import { isNumber, LINK_WORDS, wordsOf, type Word } from './words';
+
+export interface Address {
+  /** The street's own name, without "Rua" and the like. */
+  street: Word[];
+  /** Every number, and the letter of "12 A" or "Loja B". */
+  door: Word[];
+}
+
+const UNITS = wordSet('loja lj lote lt bloco bl porta fracao');
+const GENERIC_WORDS = wordSet(`
+  rua av ave avda avenida lg lgo largo pc pca pr praca pct praceta tv trav travessa al alameda
+  cc calc calcada bc beco est estr estrada en nac nacional urb urbanizacao ed edif edificio
+  lug lugar sitio no nr num numero sn km rc res chao andar piso dt dto direito esq esquerdo`);
+/** "R/C" and "S/N" hold no door letter. */
+const FLOOR_OR_NO_NUMBER = /\b[rs] ?\/ ?[cn]\b/gi;
+
+function isDoor({ text }: Word, previous: Word | undefined): boolean {
+  if (isNumber(text)) return true;
+  return (
+    /^[a-h]$/.test(text) && !!previous && (isNumber(previous.text) || UNITS.has(previous.text))
+  );
+}
+
+const namesStreet = ({ text }: Word): boolean =>
+  text.length > 1 &&
+  !isNumber(text) &&
+  ![GENERIC_WORDS, UNITS, LINK_WORDS].some((set) => set.has(text));
+
+export function readAddress(address: string): Address {
+  const words = wordsOf(address.replace(FLOOR_OR_NO_NUMBER, ' '));
+  return {
+    street: words.filter(namesStreet),
+    door: words.filter((word, index) => isDoor(word, words[index - 1])),
+  };
+}

@@ -1,0 +1,103 @@
+import { fold } from '@sorte-perto/domain/fold';
+import { distance } from 'fastest-levenshtein';
+
+import { wordSet } from '../wordSet';
+
+export interface Word {
+  text: string;
+  /** Equal for spellings that read alike: Sousa and Souza, Vítor and Victor. */
+  sound: string;
+  /** Written with a full stop or a raised letter, as an abbreviation is. */
+  isShortened: boolean;
+}
+
+export const LINK_WORDS = wordSet('a as o os e d de da do das dos');
+/** What a shop is, as opposed to which one. */
+export const TRADES = wordSet(`
+  papelaria tabacaria livraria quiosque cafe cafetaria pastelaria padaria confeitaria snack bar
+  restaurante cervejaria mercearia minimercado supermercado bazar casa loja agencia`);
+const TITLES = wordSet('sao santa santo senhor senhora doutor dona dom');
+
+const SPELLINGS: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/ch/g, 'x'],
+  [/(?<![ln])h|[cp](?=[ct])/g, ''],
+  [/c(?=[eiy])|z/g, 's'],
+  [/qu|k/g, 'c'],
+  [/y/g, 'i'],
+  [/o/g, 'u'],
+  [/([a-z])\1/g, '$1'],
+];
+/** In shorter words one letter makes another name: Maria and Marta, Ana and Vana. */
+const SHORTEST_WITH_SLIPPED_LETTER = 5;
+const SHORTEST_WITH_WRONG_LETTER = 7;
+
+export function wordsOf(written: string): Word[] {
+  const tokens = fold(written).match(/[a-z]+[.ªº]?|\d+/g) ?? [];
+  const texts = tokens.map((token) => token.replace(/^0+(?=\d)|\W$/, ''));
+  const sounds = SPELLINGS.reduce((text, rule) => text.replace(...rule), texts.join(' ')).split(
+    ' ',
+  );
+  return texts.map((text, index) => ({
+    text,
+    sound: sounds[index] || text,
+    isShortened: !isNumber(text) && text !== tokens[index],
+  }));
+}
+
+export const isNumber = (text: string): boolean => /^\d/.test(text);
+
+/** "Pap" for Papelaria, "Mª" for Maria. Without its mark, "Mar" is a word of its own. */
+function abbreviates(short: Word, { text }: Word): boolean {
+  if (!short.isShortened && !TRADES.has(text) && !TITLES.has(text)) return false;
+  let found = 0;
+  for (const letter of text) if (letter === short.text[found]) found++;
+  return found === short.text.length && !TRADES.has(short.text);
+}
+
+const sortedLetters = (text: string): string => [...text].sort().join('');
+
+function isTypo({ sound: a }: Word, { sound: b }: Word): boolean {
+  const length = Math.max(a.length, b.length);
+  if (length < SHORTEST_WITH_SLIPPED_LETTER) return false;
+  const edits = distance(a, b);
+  if (edits === 2) return sortedLetters(a) === sortedLetters(b);
+  if (edits !== 1) return false;
+  const isOtherGender = a.replace(/[au]$/, '') === b.replace(/[au]$/, '');
+  return !isOtherGender && (a.length !== b.length || length >= SHORTEST_WITH_WRONG_LETTER);
+}
+
+const soundAlike = (a: Word, b: Word): boolean => a.sound === b.sound;
+
+const isVariant = (a: Word, b: Word): boolean =>
+  a.sound[0] === b.sound[0] &&
+  !isNumber(a.text) &&
+  (abbreviates(a, b) || abbreviates(b, a) || isTypo(a, b));
+
+export interface WordComparison {
+  shared: Word[];
+  /** What one side adds to the other. Missing when each has a word that the other lacks. */
+  added?: Word[];
+}
+
+/** Pairs words in any order, sure pairs first. */
+export function compareWords(first: Word[], second: Word[]): WordComparison {
+  const shared: Word[] = [];
+  const restOfSecond = [...second];
+  const takePairs = (words: Word[], isPair: (a: Word, b: Word) => boolean): Word[] =>
+    words.filter((word) => {
+      const partner = restOfSecond.findIndex((other) => isPair(word, other));
+      if (partner >= 0) shared.push(...restOfSecond.splice(partner, 1));
+      return partner < 0;
+    });
+  const restOfFirst = takePairs(takePairs(first, soundAlike), isVariant);
+  if (restOfFirst.length && restOfSecond.length) return { shared };
+  return { shared, added: [...restOfFirst, ...restOfSecond] };
+}
+
+/** The same for the same words, however they are spelt or ordered. */
+export const soundKey = (words: Word[]): string =>
+  words
+    .map((word) => word.sound)
+    .sort()
+    .join(' ');

@@ -1,0 +1,71 @@
+import type { Point } from '@sorte-perto/domain/distance';
+import { PRECISIONS, type Precision } from '@sorte-perto/domain/retailer';
+
+import type { MunicipalitySeat } from '../../geography/municipalitySeats';
+import { municipalityOfPostcode } from '../../geography/postcodePrefixes';
+import type { PostalAddress } from '../cleaning/postalAddress';
+import { readPoint, splitCoordinates } from '../cleaning/readPoint';
+import { tidyText } from '../cleaning/tidyText';
+import type { ListRow } from '../reading/listLayout';
+
+import { isNearSeat, MAX_KM_FROM_SEAT } from './isNearSeat';
+import type { PostcodeTable } from './PostcodeTable';
+import { statedMunicipality } from './statedMunicipality';
+
+interface Place {
+  seat: MunicipalitySeat;
+  point: Point;
+  precision: Precision;
+}
+
+type Warn = (reason: string) => void;
+
+function ownPoint(fields: ListRow['fields'], warn: Warn): Point | undefined {
+  const [lat, lng = ''] = fields.lat
+    ? [tidyText(fields.lat), tidyText(fields.lng)]
+    : splitCoordinates(tidyText(fields.coordinates));
+  const point = readPoint(lat, lng);
+  if (lat && !point) warn(`coordinates "${lat}", "${lng}" passed over: not degrees`);
+  return point;
+}
+
+/** Coordinates and a postcode that agree overrule a municipality that is far from both. */
+function settleMunicipality(
+  stated: MunicipalitySeat | undefined,
+  postal: MunicipalitySeat | undefined,
+  point: Point | undefined,
+  warn: Warn,
+): MunicipalitySeat | undefined {
+  if (!stated || !postal || !point || stated === postal) return stated ?? postal;
+  if (isNearSeat(point, stated) || isNearSeat(postal, stated) || !isNearSeat(point, postal)) {
+    return stated;
+  }
+  warn(`listed under ${stated.name}, but its coordinates and postcode are in ${postal.name}`);
+  return postal;
+}
+
+/** Nothing when the municipality is unknown. */
+export function placeRow(
+  fields: ListRow['fields'],
+  { postcode, locality }: PostalAddress,
+  postcodes: PostcodeTable,
+  warn: Warn,
+): Place | undefined {
+  const point = ownPoint(fields, warn);
+  const stated = statedMunicipality(fields, postcode);
+  const seat = settleMunicipality(stated, municipalityOfPostcode(postcode, locality), point, warn);
+  if (!seat) return undefined;
+
+  if (point && isNearSeat(point, seat)) {
+    // An export of our own API says which of its positions were only placed.
+    const precision = PRECISIONS.find((known) => known === fields.precision) ?? 'exact';
+    return { seat, point, precision };
+  }
+  if (point) {
+    const position = `latitude ${point.lat}, longitude ${point.lng}`;
+    warn(`${position} passed over: more than ${MAX_KM_FROM_SEAT} km from ${seat.name}`);
+  }
+  const street = postcodes.street(postcode, seat);
+  if (street) return { seat, point: street, precision: 'postcode' };
+  return { seat, point: postcodes.area(postcode, seat) ?? seat, precision: 'area' };
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { Refusal } from '../../Refusal';
+
+import { checkRowCount } from './limits';
+import { LIST_LAYOUT, type ListField, type ListRow } from './listLayout';
+import { findColumns, pickFields, type Columns } from './table';
+
+/** An array of retailers, or a reply of our own sync API. */
+const listSchema = z.union([
+  z.unknown().array(),
+  z.object({ retailers: z.unknown().array() }).transform(({ retailers }) => retailers),
+]);
+
+function asCell(value: unknown): string {
+  if (Array.isArray(value)) return value.map(asCell).join(', ');
+  return typeof value === 'object' ? '' : String(value);
+}
+
+export function readJson(text: string): ListRow[] {
+  const { data: items } = listSchema.safeParse(JSON.parse(text));
+  if (!items) throw new Refusal('its JSON is neither an array nor { "retailers": [...] }.');
+  checkRowCount(items.length, LIST_LAYOUT.maxRows);
+
+  const columnsByShape = new Map<string, Columns<ListField>>();
+  return items.map((item, index) => {
+    const record = typeof item === 'object' && item ? item : {};
+    const keys = Object.keys(record);
+    const shape = keys.join('\n');
+    const columns = columnsByShape.get(shape) ?? findColumns(keys, LIST_LAYOUT);
+    columnsByShape.set(shape, columns);
+    const fields = pickFields(Object.values(record).map(asCell), columns);
+    return { where: `item ${index + 1}`, fields };
+  });
+}
