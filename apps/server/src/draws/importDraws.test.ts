@@ -79,6 +79,11 @@ describe('validation', () => {
     expect(await load()).toMatchObject({ added: 0, refused: [] });
   });
 
+  test('a time may have a space and an offset', async () => {
+    const { publishedAt } = await storedAfter(draw({ publishedAt: '2024-05-03 22:40:00+01:00' }));
+    expect(publishedAt).toEqual(new Date(EXAMPLE_DRAW.publishedAt));
+  });
+
   test('today is the day in Lisbon', async () => {
     const justPastMidnight = new Date('2024-05-02T23:30:00Z');
     expect(await importDraws(rig.db, [draw()], justPastMidnight)).toMatchObject({ added: 1 });

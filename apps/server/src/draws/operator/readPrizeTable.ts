@@ -45,10 +45,12 @@ export function readPrizeTable(source: Source, page: Page, key: DrawnKey): Prize
   if (rows.length === 0 && !hasFigure(lists.filter('div.stripped ul').text())) return [];
 
   const prizes = rows.map((row) => readPrizeRow(source, row));
+  const found = new Set(prizes.map(({ tier }) => tier));
+  const lacksItsResult = (id: string): boolean => id === SUPER_14_TIER && key.extras.length === 0;
+  if ([...found].some(lacksItsResult)) throw new Refusal('Super 14 has a prize but no result');
   const missing = GAMES[source.game].tiers
     .map(({ id }) => id)
-    .filter((id) => id !== SUPER_14_TIER || key.extras.length > 0)
-    .filter((id) => !prizes.some(({ tier }) => tier === id));
+    .filter((id) => !found.has(id) && !lacksItsResult(id));
   if (missing.length > 0) throw new Refusal(`the prize table lacks ${missing.join(', ')}`);
   return prizes;
 }

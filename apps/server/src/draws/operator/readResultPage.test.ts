@@ -149,6 +149,11 @@ describe('Totobola', () => {
     expect(readRows(thirteen())).toMatchObject({ numbers: SIGNS, extras: [], matches });
   });
 
+  test('a Super 14 that has a prize and no result is reported', () => {
+    const page = pageOf('totobola').replace(/(Super 14 .*<li>)[1X2]/, '$1Anulado');
+    expect(read('totobola', page).prizeProblem).toBe('Super 14 has a prize but no result');
+  });
+
   test.each([
     ['a cancelled match', thirteen().with(4, numbered(5, 'Anulado')), 'Anulado" has no clear'],
     ['all three signs', thirteen((place) => [...numbered(place, '1'), 'X', '2']), 'has no clear'],

@@ -34,7 +34,11 @@ export interface ResultPage {
 
 function readDate(heading: string): Day {
   const [, written = ''] = /Data\D*(\S*)/i.exec(heading) ?? [];
-  const day = written.split('/').reverse().join('-');
+  const day = written
+    .split('/')
+    .reverse()
+    .map((part) => part.padStart(2, '0'))
+    .join('-');
   if (z.iso.date().safeParse(day).success) return day;
   throw new Refusal(`${quoted(written)} is not a real date like 16/10/2026`);
 }

@@ -14,7 +14,7 @@ const LONGEST_TEXT = 120;
 
 const text = z
   .string()
-  .trim()
+  .overwrite((given) => given.replace(/\s+/g, ' ').trim())
   .min(1)
   .max(LONGEST_TEXT)
   .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'has characters that cannot be shown');
@@ -29,9 +29,13 @@ const euros = z
 /** No game has a jackpot of nothing, so 0 means unknown. */
 const jackpot = euros.nullish().transform((sum) => sum || null);
 const symbols = z.array(z.union([z.string(), z.int().transform(String)])).max(LONGEST_LIST);
-const moment = z.iso
-  .datetime({ offset: true, error: 'is not a time like 2024-05-03T21:40:00Z' })
-  .regex(/^(19|20)/, 'is not in this century or the last')
+const NOT_A_TIME = 'is not a time like 2024-05-03T21:40:00Z';
+const moment = z
+  .string()
+  .regex(/^(19|20)/, NOT_A_TIME)
+  // Databases export a space where ISO 8601 has a T.
+  .overwrite((given) => given.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true, error: NOT_A_TIME }))
   .transform((iso) => new Date(iso));
 
 const incomingDrawSchema = z.object({
