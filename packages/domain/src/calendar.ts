@@ -4,6 +4,8 @@ import { GAMES, type GameId } from './games';
 const HISTORY_DAYS = 52 * 7;
 /** No calendar leaves more than five weeks between draws. */
 const LONGEST_GAP_DAYS = 35;
+/** Lisbon hour by which bets have closed on a draw day. */
+const CLOSING_HOUR = 20;
 /** Lisbon hour by which keys are usually online on a draw day. */
 export const RESULTS_HOUR = 22;
 /** Lisbon hour, the day after a draw, from which a missing result is overdue. */
@@ -38,4 +40,10 @@ export function overdueDrawDay(game: GameId, newestKnown: Day | null, now: Date)
   const today = lisbonDay(now);
   const due = drawDayUpTo(game, addDays(today, now < lisbonMoment(today, OVERDUE_HOUR) ? -2 : -1));
   return due !== null && due > (newestKnown ?? '') ? due : null;
+}
+
+/** The last day whose draw, if it has one, can no longer be played. */
+export function lastClosedDay(now: Date): Day {
+  const today = lisbonDay(now);
+  return now < lisbonMoment(today, CLOSING_HOUR) ? addDays(today, -1) : today;
 }
