@@ -1,0 +1,9 @@
+export interface PermissionReading {
+  granted: boolean;
+  canAskAgain: boolean;
+}
+
+export interface NeedsPermission {
+  readPermission: () => Promise<PermissionReading>;
+  requestPermission: () => Promise<PermissionReading>;
+}

@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isFresh, locate, type LocationProblem } from '@/services/location/locate';
+import type { Fix, LocationService } from '@/services/location/LocationService';
+
+import { createPermission, type PermissionStore } from './permission';
+import type { PreferencesStore } from './preferences';
+
+export interface LocationStore {
+  /** The position is never saved or sent. */
+  store: StoreApi<{ fix: Fix | null }>;
+  permission: PermissionStore;
+  /** Renews the fix if it is stale. It never prompts. */
+  refresh: () => Promise<Fix | LocationProblem | 'notAllowed'>;
+}
+
+export function createLocation(
+  service: LocationService,
+  preferences: PreferencesStore,
+): LocationStore {
+  const store: LocationStore['store'] = createStore<{ fix: Fix | null }>(() => ({ fix: null }));
+  const permission = createPermission('location', service, preferences);
+
+  async function refresh(): ReturnType<LocationStore['refresh']> {
+    const freshFix = (): Fix | null => {
+      const { fix } = store.getState();
+      return fix && isFresh(fix) && permission.isGranted() ? fix : null;
+    };
+    const found = freshFix() ?? (permission.isGranted() ? await locate(service) : 'notAllowed');
+    // A stale fix would give wrong distances, so a failure drops it.
+    store.setState({ fix: typeof found === 'string' ? freshFix() : found });
+    return found;
+  }
+
+  return { store, permission, refresh };
+}
