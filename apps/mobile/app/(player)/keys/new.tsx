@@ -1,0 +1,1 @@
+export { KeyForm as default } from '@/components/business/KeyForm';

@@ -1,0 +1,1 @@
+export { AlertSettings } from './AlertSettings';

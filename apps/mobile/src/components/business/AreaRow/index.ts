@@ -1,0 +1,1 @@
+export { AreaRow } from './AreaRow';

@@ -1,0 +1,1 @@
+export { DrawCard } from './DrawCard';

@@ -1,0 +1,1 @@
+export { FavouriteCard } from './FavouriteCard';

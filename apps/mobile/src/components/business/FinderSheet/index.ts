@@ -1,0 +1,1 @@
+export { FinderSheet } from './FinderSheet';

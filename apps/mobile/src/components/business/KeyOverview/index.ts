@@ -1,0 +1,1 @@
+export { KeyOverview } from './KeyOverview';

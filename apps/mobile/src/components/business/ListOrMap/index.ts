@@ -1,0 +1,1 @@
+export { ListOrMap } from './ListOrMap';

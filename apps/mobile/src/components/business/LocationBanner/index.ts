@@ -1,0 +1,1 @@
+export { LocationBanner } from './LocationBanner';

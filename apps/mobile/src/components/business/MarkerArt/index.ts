@@ -1,0 +1,2 @@
+export { MarkerArt, markerBox } from './MarkerArt';
+export { PinCallout } from './PinCallout';

@@ -1,0 +1,1 @@
+export { MatchGrid } from './MatchGrid';

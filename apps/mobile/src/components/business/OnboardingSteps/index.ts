@@ -1,0 +1,2 @@
+export { DownloadStep } from './DownloadStep';
+export { LanguageStep, PermissionStep, WelcomeStep } from './OnboardingSteps';

@@ -1,0 +1,1 @@
+export { OutcomeLine } from './OutcomeLine';

@@ -1,0 +1,1 @@
+export { PreferenceRow } from './PreferenceRow';

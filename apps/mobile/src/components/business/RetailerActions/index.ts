@@ -1,0 +1,1 @@
+export { RetailerActions } from './RetailerActions';

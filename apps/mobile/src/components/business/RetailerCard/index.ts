@@ -1,0 +1,1 @@
+export { RetailerCard } from './RetailerCard';

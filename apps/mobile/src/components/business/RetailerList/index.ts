@@ -1,0 +1,1 @@
+export { RetailerList } from './RetailerList';

@@ -1,0 +1,1 @@
+export { RetailerMap } from './RetailerMap';

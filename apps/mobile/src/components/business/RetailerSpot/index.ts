@@ -1,0 +1,1 @@
+export { RetailerSpot } from './RetailerSpot';

@@ -1,0 +1,1 @@
+export { RetailersMissing } from './RetailersMissing';

@@ -1,0 +1,1 @@
+export { SavedKeyCard } from './SavedKeyCard';

@@ -1,0 +1,1 @@
+export { Azulejos } from './Azulejos';

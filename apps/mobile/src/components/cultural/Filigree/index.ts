@@ -1,0 +1,1 @@
+export { Filigree } from './Filigree';

@@ -1,0 +1,1 @@
+export { PavingEdge, PAVING_DEPTH } from './PavingEdge';

@@ -1,0 +1,1 @@
+export { DataBanners } from './DataBanners';

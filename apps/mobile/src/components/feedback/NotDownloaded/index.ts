@@ -1,0 +1,1 @@
+export { NotDownloaded } from './NotDownloaded';

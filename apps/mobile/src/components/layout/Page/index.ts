@@ -1,0 +1,1 @@
+export { Page, PAGE_PADDING } from './Page';

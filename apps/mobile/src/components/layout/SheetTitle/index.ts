@@ -1,0 +1,1 @@
+export { SheetTitle } from './SheetTitle';

@@ -1,0 +1,1 @@
+export { Hairline } from './Hairline';

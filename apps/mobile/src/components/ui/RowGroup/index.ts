@@ -1,0 +1,1 @@
+export { RowGroup } from './RowGroup';
