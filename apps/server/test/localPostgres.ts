@@ -18,7 +18,7 @@ export function databaseUrl(name: string): string {
 }
 
 async function onServer(work: (db: Database) => Promise<unknown>): Promise<void> {
-  const db = await connect(serverUrl());
+  const db = await connect(databaseUrl('postgres'));
   try {
     await work(db);
   } finally {
