@@ -5,13 +5,12 @@ import { endStalledConnections } from '../database/endStalledConnections';
 import { describeError } from '../describeError';
 import { runCommand } from '../runCommand';
 
-import { startApi } from './startApi';
-
 /** A phone waits 15 seconds for an answer, so no request is worth more. */
 const REQUEST_LIFE_MS = 15_000;
 
 function serve(): Promise<void> {
   const served = runCommand(async (context) => {
+    const { startApi } = await import('./startApi');
     endStalledConnections(context.db, REQUEST_LIFE_MS);
     const api = await startApi(context);
     await new Promise<void>((stop) => {
