@@ -2,8 +2,7 @@ import { lisbonDay } from '@sorte-perto/domain/days';
 import type { GameId } from '@sorte-perto/domain/games';
 import type { Database } from '@sorte-perto/server/database/connect';
 import { ordinalOf } from '@sorte-perto/server/draws/drawNumber';
-import { draws } from '@sorte-perto/server/draws/tables';
-import { and, eq, like } from 'drizzle-orm';
+import { listStored } from '@sorte-perto/server/draws/standing';
 
 import { madeUpDraw, type MadeUpDraw } from './madeUpDraws';
 
@@ -13,11 +12,9 @@ const FIRST_TEST_ORDINAL = 201;
 /** A draw dated today that becomes its game's newest once it is given to `importDraws`. */
 export async function makeTestDraw(db: Database, game: GameId, now: Date): Promise<MadeUpDraw> {
   const today = lisbonDay(now);
-  const thisYear = await db
-    .select({ drawNumber: draws.drawNumber })
-    .from(draws)
-    .where(and(eq(draws.game, game), like(draws.drawNumber, `%/${today.slice(0, 4)}`)));
-  const following = thisYear.map(({ drawNumber }) => ordinalOf(drawNumber) + 1);
+  const following = (await listStored(db, game))
+    .filter(({ drawNumber }) => drawNumber.endsWith(today.slice(0, 4)))
+    .map(({ drawNumber }) => ordinalOf(drawNumber) + 1);
   const ordinal = Math.max(FIRST_TEST_ORDINAL, ...following);
   return { ...madeUpDraw(game, today, ordinal), publishedAt: now.toISOString() };
 }

@@ -13,7 +13,7 @@ import { SITE_GAMES } from './wording';
 
 const LISTED_DRAWS = 30;
 
-export interface SiteRequest {
+interface SiteRequest {
   subject: GameId | 'feed';
   /** Only when a listed draw was asked for. */
   drawNumber?: string;

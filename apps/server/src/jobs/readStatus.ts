@@ -1,6 +1,7 @@
 import { overdueDrawDay } from '@sorte-perto/domain/calendar';
 import { daysBetween, lisbonDay } from '@sorte-perto/domain/days';
 import { GAME_IDS, GAMES } from '@sorte-perto/domain/games';
+import { lastClaimDay } from '@sorte-perto/domain/payout';
 
 import type { Database } from '../database/connect';
 import { drawJobName, LIVE_GAMES, readStanding, type Standing } from '../draws/standing';
@@ -17,8 +18,6 @@ const HOUR_MS = 60 * MINUTE_MS;
 const LONGEST_SILENCE_MS = 5 * MINUTE_MS;
 /** Covers a slow run, and the day of 25 hours when the clocks go back. */
 const SLACK_MS = 2 * HOUR_MS;
-/** Missing prizes matter for as long as they can be claimed. */
-const CLAIM_DAYS = 90;
 
 const LISBON_TIME = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
@@ -58,10 +57,11 @@ async function checkRetailers({ db, settings }: CommandContext, now: Date): Prom
 
 function overdueOf({ game, newest, withoutPrizes, awaited }: Standing, now: Date): string[] {
   const day = overdueDrawDay(game, newest?.drawDate ?? null, now);
-  const latePrizes = withoutPrizes.filter(({ drawDate }) => {
-    const age = daysBetween(drawDate, lisbonDay(now));
-    return age > CHASE_DAYS && age <= CLAIM_DAYS;
-  });
+  const today = lisbonDay(now);
+  // Missing prizes matter for as long as they can be claimed.
+  const latePrizes = withoutPrizes.filter(
+    ({ drawDate }) => daysBetween(drawDate, today) > CHASE_DAYS && today <= lastClaimDay(drawDate),
+  );
   return [
     ...(day ? [`the result of ${day}`] : []),
     ...(awaited ? [`${awaited.drawNumber}, which the feed names`] : []),

@@ -113,15 +113,15 @@ describe('a scheduled check', () => {
 test('two workers start together, keep Lisbon time and never run one job at once', async () => {
   let letThrough;
   const gate = new Promise((resolve) => (letThrough = resolve));
-  rig.site.fault = (body) => gate.then(() => body);
+  rig.site.fault = (body, { subject }) => (subject === 'feed' ? body : gate.then(() => body));
   const pools = await Promise.all([1, 2].map(() => connect(rig.settings.DATABASE_URL)));
   const workers = await Promise.all(pools.map((db) => startWorker({ db, settings: rig.settings })));
   try {
-    await until(() => rig.site.requests.length > 0);
+    await until(() => rig.site.requests.length > 1);
     await queueResultsJob();
     await until(() => isWaitingFor('advisory', 'pg_advisory_lock'));
     await until(() => rig.db.$count(workerHeartbeat));
-    expect(rig.site.requests).toEqual([{ subject: 'feed' }]);
+    expect(rig.site.requests).toEqual([{ subject: 'feed' }, { subject: 'euromillions' }]);
     letThrough();
     await until(async () => (await runsOf('draws:totobola')) >= 2);
   } finally {
@@ -167,13 +167,14 @@ test('work outlives cut database connections, and stops cleanly when asked', asy
     await pause(5);
   }
 
+  rig.site.draws.push(madeUpDraw('totoloto', daysAgo(0), 3));
   await queueResultsJob();
-  await until(async () => child.exitCode !== null || (await rig.announced()).length === 4);
+  await until(async () => child.exitCode !== null || (await rig.stored()).length === 5);
   child.kill('SIGTERM');
   const { code, out } = await ended;
   expect(code).toBe(0);
   expect(out.match(/RETAILERS_SOURCE is not set/g)).toHaveLength(1);
-  expect(await rig.stored()).toHaveLength(4);
+  expect(await rig.stored()).toHaveLength(5);
 });
 
 test('commands say what they did, and exit non-zero when anything failed', async () => {
