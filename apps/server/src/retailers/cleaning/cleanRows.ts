@@ -7,7 +7,7 @@ import type { PostcodeTable } from '../placing/PostcodeTable';
 import type { ListRow } from '../reading/listLayout';
 import type { Clues, ListedShop, RefusedRow, Remark } from '../shop';
 
-import { cluesOfDamagedRow, findFault } from './faults';
+import { findFault, salvageClues } from './faults';
 import { readPostalAddress } from './postalAddress';
 import { readableCase } from './readableCase';
 import { readGames } from './readGames';
@@ -31,50 +31,57 @@ function readWording(fields: ListRow['fields']): Clues & { locality: string } {
     address,
     postcode,
     locality,
-    phone: diallablePhone(`${tidyText(fields.phone)} / ${tidyText(fields.otherPhone)}`),
+    phone: diallablePhone(tidyText(fields.phone)) ?? diallablePhone(tidyText(fields.otherPhone)),
   };
+}
+
+/** The official name restores the accents that capitals often lack. */
+const spellLocality = (locality: string, seatName: string): string =>
+  locality !== seatName && fold(locality) === fold(seatName) ? seatName : locality;
+
+function cleanRow(
+  row: ListRow,
+  postcodes: PostcodeTable,
+  warn: (reason: string) => void,
+): ListedShop | RefusedRow {
+  const { where, fields, damage } = row;
+  const wording = readWording(fields);
+  const { sourceId, name, address, postcode, locality, phone } = wording;
+  const refuse = (reason: string): RefusedRow => ({
+    where,
+    reason,
+    clues: salvageClues(wording, row),
+  });
+
+  const fault = damage?.reason ?? findFault(wording, fields);
+  if (fault) return refuse(fault);
+  const place = placeRow(fields, wording, postcodes, warn);
+  if (!place) return refuse(`no known municipality, and postcode ${postcode} names none`);
+  if (!phone && tidyText(fields.phone)) warn('no callable number in its phone cell');
+
+  const { seat, point, precision } = place;
+  const details = {
+    name,
+    address,
+    postcode,
+    locality: spellLocality(locality || seat.name, seat.name),
+    municipalityCode: seat.code,
+    districtCode: seat.districtCode,
+    lat: point.lat,
+    lng: point.lng,
+    precision,
+    phone,
+    games: readGames(fields.games),
+    active: !NO.test(tidyText(fields.active)),
+  };
+  return { where, sourceId, wordingKey: wordingKeyOf(details), details };
 }
 
 export function cleanRows(rows: ListRow[], postcodes: PostcodeTable): CleanedRows {
   const cleaned: CleanedRows = { listed: [], refused: [], warnings: [] };
-
-  function clean({ where, fields, damage }: ListRow): ListedShop | RefusedRow {
-    const clues = readWording(fields);
-    if (damage) {
-      return { where, reason: damage.reason, clues: cluesOfDamagedRow(clues, damage.cells) };
-    }
-    const fault = findFault(clues, fields);
-    if (fault) return { where, reason: fault, clues };
-
-    const { sourceId, name, address, postcode, locality, phone } = clues;
-    const warn = (reason: string): void => void cleaned.warnings.push({ where, reason });
-    const place = placeRow(fields, clues, postcodes, warn);
-    if (!place) {
-      return { where, reason: `no known municipality, and postcode ${postcode} names none`, clues };
-    }
-    if (!phone && tidyText(fields.phone)) warn('no callable number in its phone cell');
-
-    const { seat, point, precision } = place;
-    const details = {
-      name,
-      address,
-      postcode,
-      // The official name restores the accents that capitals often lack.
-      locality: !locality || fold(locality) === fold(seat.name) ? seat.name : locality,
-      municipalityCode: seat.code,
-      districtCode: seat.districtCode,
-      lat: point.lat,
-      lng: point.lng,
-      precision,
-      phone,
-      games: readGames(fields.games),
-      active: !NO.test(tidyText(fields.active)),
-    };
-    return { where, sourceId, wordingKey: wordingKeyOf(details), details };
-  }
-
   for (const row of rows) {
-    const result = clean(row);
+    const { where } = row;
+    const result = cleanRow(row, postcodes, (reason) => cleaned.warnings.push({ where, reason }));
     if ('details' in result) cleaned.listed.push(result);
     else cleaned.refused.push(result);
   }

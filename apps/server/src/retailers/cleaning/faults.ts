@@ -3,7 +3,7 @@ import { diallablePhone } from '@sorte-perto/domain/phone';
 import type { ListRow } from '../reading/listLayout';
 import type { Clues } from '../shop';
 
-import { isFullPostcode, readPostcode, type PostalAddress } from './postalAddress';
+import type { PostalAddress } from './postalAddress';
 import { tidyText } from './tidyText';
 
 /** Over twice the longest real address. Every phone downloads and stores these. */
@@ -12,6 +12,7 @@ const TEXT_FIELDS = ['sourceId', 'name', 'address', 'locality'] as const;
 const LONGEST_QUOTE = 40;
 /** A lost letter, or UTF-8 that was opened as Windows-1252 and saved again: "CafÃ©". */
 const GARBLED_ACCENT = /\ufffd|Ã[¡¢£§©ª³µº‡‰ƒ]/;
+const POSTCODE_ANYWHERE = /\b\d{4}-\d{3}\b/;
 
 const hasWords = (text: string): boolean => /[\p{L}\d]/u.test(text);
 
@@ -34,11 +35,14 @@ export function findFault(
 }
 
 /** Where cells have slid sideways, a postcode and a phone can still be told by their shape. */
-export function cluesOfDamagedRow(clues: Clues, cells: string[]): Clues {
-  const postcodes = cells.flatMap((cell) => readPostcode(tidyText(cell))?.postcode ?? []);
+export function salvageClues(clues: Clues, { fields, damage }: ListRow): Clues {
+  const wholeRow = (damage?.cells ?? Object.values(fields)).join(' / ');
+  const legible = (text: string): string => (GARBLED_ACCENT.test(text) ? '' : text);
   return {
-    ...clues,
-    postcode: postcodes.find(isFullPostcode) ?? postcodes[0] ?? '',
-    phone: diallablePhone(cells.join(' / ')),
+    sourceId: clues.sourceId,
+    name: legible(clues.name).slice(0, LONGEST_TEXT),
+    address: legible(clues.address).slice(0, LONGEST_TEXT),
+    postcode: POSTCODE_ANYWHERE.exec(wholeRow)?.[0] ?? clues.postcode,
+    phone: clues.phone ?? diallablePhone(wholeRow),
   };
 }

@@ -1,15 +1,16 @@
-import { foldedWords } from '@sorte-perto/domain/fold';
 import { SOLD_GAME_IDS, type SoldGameId } from '@sorte-perto/domain/games';
 
-const PORTUGUESE_NAMES: Partial<Record<SoldGameId, string>> = {
-  euromillions: 'euromilhoes',
-  milhao: 'm1lhao',
+import { tidyText } from './tidyText';
+
+/** Any other game is written as its id is. */
+const SPELLINGS: Partial<Record<SoldGameId, RegExp>> = {
+  euromillions: /euro[ -]?mil(?:lions|h[oõ]es)/i,
+  milhao: /m[i1]lh[aã]o/i,
 };
+const GAME_NAMES = SOLD_GAME_IDS.map((id) => ({ id, name: SPELLINGS[id] ?? new RegExp(id, 'i') }));
 
 /** Always in our own order, so that a reordered cell is not a change. */
-export function readGames(cell = ''): SoldGameId[] {
-  const text = foldedWords(cell).join('');
-  return SOLD_GAME_IDS.filter(
-    (id) => text.includes(id) || text.includes(PORTUGUESE_NAMES[id] ?? id),
-  );
+export function readGames(cell: string | undefined): SoldGameId[] {
+  const text = tidyText(cell);
+  return GAME_NAMES.filter(({ name }) => name.test(text)).map(({ id }) => id);
 }

@@ -4,8 +4,11 @@ import type { Point } from '@sorte-perto/domain/distance';
 const ANGLE =
   /^([NSEWO+-]?) ?([\d.]+) ?(?:[°º] ?(?:([\d.]+) ?['′’] ?(?:([\d.]+) ?(?:["″”]|'')?)?)?)? ?([NSEWO]?)$/i;
 
+/** A spreadsheet's other ways to show -9.14: −9.14, (9.14) and 9.14-. */
+const NEGATIVE = /^(?:[−–](.+)|\((.+)\)|(.+)-)$/;
+
 function readDegrees(written: string): number {
-  const text = written.trim().replace(',', '.').replace(/^[−–]/, '-');
+  const text = written.trim().replace(',', '.').replace(NEGATIVE, '-$1$2$3');
   const decimal = Number(text);
   if (!Number.isNaN(decimal)) return decimal;
   const [, before = '', degrees, minutes = 0, seconds = 0, after = ''] = ANGLE.exec(text) ?? [];

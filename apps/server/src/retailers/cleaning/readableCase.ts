@@ -3,7 +3,7 @@ import { wordSet } from '../wordSet';
 const WORD = /[\p{L}\d]+/gu;
 const PARTICLES = wordSet('de da do das dos em na no nas nos ao aos à às com para por sob sobre');
 const ARTICLES = wordSet('a o as os');
-const ACRONYMS = wordSet('EN IC IP SA CTT EDP');
+const ACRONYMS = wordSet('EN IC IP SA EDP');
 /** Any other word with no vowel is taken for initials. */
 const VOWELLESS_ABBREVIATIONS = wordSet(
   'DR SR ST LG LT LJ KM PÇ PC PR PCT TV TRV CÇ BC BL BR DT QT LD',

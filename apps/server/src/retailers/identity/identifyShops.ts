@@ -54,7 +54,9 @@ export function identifyShops(
 
   const found = new Set(recognised.values());
   const missing = unclaimed.filter(({ id, active }) => active && !found.has(id));
-  const clues = [...refused, ...claims.refused].map((row) => row.clues);
+  const clues = [...refused, ...claims.refused]
+    .map((row) => row.clues)
+    .filter(({ sourceId }) => !stored.has(storedIdOf(sourceId)));
   const spared = shopsOfRefusedRows(clues, missing);
   return {
     shops,

@@ -14,16 +14,19 @@ import { wordingKeyOf } from './wordingKey';
 import { compareWords } from './words';
 
 /** A shop's wording, taken apart for comparing. */
-export interface Profile {
-  details: ShopDetails;
+export interface Profile<Details extends ShopDetails = ShopDetails> {
+  details: Details;
   wordingKey: string;
   name: Name;
   address: Address;
 }
 
-export const profileOf = (details: ShopDetails): Profile => ({
+export const profileOf = <Details extends ShopDetails>(
+  details: Details,
+  wordingKey = wordingKeyOf(details),
+): Profile<Details> => ({
   details,
-  wordingKey: wordingKeyOf(details),
+  wordingKey,
   name: readName(details.name),
   address: readAddress(details.address),
 });

@@ -33,18 +33,18 @@ function traitsOf({ details, name, address }: Profile): string[] {
   ];
 }
 
-function findPairings(rows: ListedShop[], shops: Shop[]): Pairing[] {
-  if (!rows.length || !shops.length) return [];
-  const profiles = shops.map((shop) => ({ id: shop.id, ...profileOf(shop) }));
+function findPairings(rows: ListedShop[], profiles: Profile<Shop>[]): Pairing[] {
+  if (!profiles.length) return [];
   const byWording = groupBy(profiles, ({ wordingKey }) => wordingKey);
   const byTrait = groupBy(profiles, traitsOf);
   return rows.flatMap((row) => {
-    const profile = profileOf(row.details);
+    const profile = profileOf(row.details, row.wordingKey);
     const similar = traitsOf(profile)
       .map((trait) => byTrait.get(trait) ?? [])
       .filter((group) => group.length <= MOST_SHOPS_WITH_TRAIT);
-    return [...new Set([byWording.get(row.wordingKey) ?? [], ...similar].flat())]
-      .map((shop) => ({ row, id: shop.id, score: likeness(profile, shop) }))
+    const alike: Profile<Shop>[] = byWording.get(row.wordingKey) ?? [];
+    return [...new Set(alike.concat(...similar))]
+      .map((shop) => ({ row, id: shop.details.id, score: likeness(profile, shop) }))
       .filter(({ score }) => score > 0);
   });
 }
@@ -67,11 +67,14 @@ export function recogniseShops(rows: ListedShop[], stored: Shop[]): Map<ListedSh
     if (alike.length === 1 && shops?.length === 1) ids.set(alike[0], shops[0].id);
   }
 
+  const reworded = rows.filter((row) => !ids.has(row));
+  if (!reworded.length) return ids;
+
   const taken = new Set(ids.values());
-  const pairings = findPairings(
-    rows.filter((row) => !ids.has(row)),
-    stored.filter(({ id }) => !taken.has(id)),
+  const unmatched = [...storedByWording].flatMap(([wordingKey, shops]) =>
+    shops.filter(({ id }) => !taken.has(id)).map((shop) => profileOf(shop, wordingKey)),
   );
+  const pairings = findPairings(reworded, unmatched);
   for (const { row, id } of pairings.sort(surestFirst)) {
     if (ids.has(row) || taken.has(id)) continue;
     ids.set(row, id);

@@ -18,13 +18,14 @@ function evidenceOf({ name, address, postcode, phone }: Omit<Clues, 'sourceId'>)
 const keysOf = (evidence: Word[][]): string[] =>
   evidence.flatMap((words, kind) => (words.length ? `${kind} ${soundKey(words)}` : []));
 
-/** Two clues must agree, or the only one that the row has. */
+/** Two clues must agree, or the only one that the row has. Phones change, so one never counts against. */
 function fits(row: Word[][], shop: Word[][]): boolean {
   const agreeing = row.filter((words, kind) => {
     const { shared, added } = compareWords(words, shop[kind] ?? []);
     return shared.length && added;
   });
-  return agreeing.length >= Math.min(2, row.filter((words) => words.length).length);
+  const lastingClues = row.slice(0, -1).filter((words) => words.length);
+  return agreeing.length >= Math.min(2, lastingClues.length);
 }
 
 /**

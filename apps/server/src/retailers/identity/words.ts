@@ -1,5 +1,6 @@
 import { fold } from '@sorte-perto/domain/fold';
 import { distance } from 'fastest-levenshtein';
+import { LRUCache } from 'lru-cache';
 
 import { wordSet } from '../wordSet';
 
@@ -28,24 +29,26 @@ const SPELLINGS: [RegExp, string][] = [
   [/o/g, 'u'],
   [/([a-z])\1/g, '$1'],
 ];
-/** In shorter words one letter makes another name: Maria and Marta, Ana and Vana. */
+/** In shorter words one letter makes another name: Mar and Maré, Maria and Marta. */
 const SHORTEST_WITH_SLIPPED_LETTER = 5;
 const SHORTEST_WITH_WRONG_LETTER = 7;
 
-export function wordsOf(written: string): Word[] {
-  const tokens = fold(written).match(/[a-z]+[.ªº]?|\d+/g) ?? [];
-  const texts = tokens.map((token) => token.replace(/^0+(?=\d)|\W$/, ''));
-  const sounds = SPELLINGS.reduce((text, rule) => text.replace(...rule), texts.join(' ')).split(
-    ' ',
-  );
-  return texts.map((text, index) => ({
+export const isNumber = (text: string): boolean => /^\d/.test(text);
+
+function readWord(token: string): Word {
+  const text = token.replace(/^0+(?=\d)|\W$/, '');
+  return {
     text,
-    sound: sounds[index] || text,
-    isShortened: !isNumber(text) && text !== tokens[index],
-  }));
+    sound: SPELLINGS.reduce((sound, rule) => sound.replace(...rule), text) || text,
+    isShortened: !isNumber(text) && text !== token,
+  };
 }
 
-export const isNumber = (text: string): boolean => /^\d/.test(text);
+/** A list uses the same few thousand words over and over. */
+const KNOWN_WORDS = new LRUCache<string, Word>({ max: 20_000, memoMethod: readWord });
+
+export const wordsOf = (written: string): Word[] =>
+  (fold(written).match(/[a-z]+[.ªº]?|\d+/g) ?? []).map((token) => KNOWN_WORDS.memo(token));
 
 /** "Pap" for Papelaria, "Mª" for Maria. Without its mark, "Mar" is a word of its own. */
 function abbreviates(short: Word, { text }: Word): boolean {

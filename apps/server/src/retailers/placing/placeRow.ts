@@ -32,14 +32,14 @@ function ownPoint(fields: ListRow['fields'], warn: Warn): Point | undefined {
 /** Coordinates and a postcode that agree overrule a municipality that is far from both. */
 function settleMunicipality(
   stated: MunicipalitySeat | undefined,
-  postal: MunicipalitySeat | undefined,
+  { postcode, locality }: PostalAddress,
   point: Point | undefined,
   warn: Warn,
 ): MunicipalitySeat | undefined {
-  if (!stated || !postal || !point || stated === postal) return stated ?? postal;
-  if (isNearSeat(point, stated) || isNearSeat(postal, stated) || !isNearSeat(point, postal)) {
-    return stated;
-  }
+  if (stated && (!point || isNearSeat(point, stated))) return stated;
+  const postal = municipalityOfPostcode(postcode, locality);
+  if (!stated || !postal || !point) return stated ?? postal;
+  if (isNearSeat(postal, stated) || !isNearSeat(point, postal)) return stated;
   warn(`listed under ${stated.name}, but its coordinates and postcode are in ${postal.name}`);
   return postal;
 }
@@ -47,13 +47,14 @@ function settleMunicipality(
 /** Nothing when the municipality is unknown. */
 export function placeRow(
   fields: ListRow['fields'],
-  { postcode, locality }: PostalAddress,
+  address: PostalAddress,
   postcodes: PostcodeTable,
   warn: Warn,
 ): Place | undefined {
+  const { postcode } = address;
   const point = ownPoint(fields, warn);
   const stated = statedMunicipality(fields, postcode);
-  const seat = settleMunicipality(stated, municipalityOfPostcode(postcode, locality), point, warn);
+  const seat = settleMunicipality(stated, address, point, warn);
   if (!seat) return undefined;
 
   if (point && isNearSeat(point, seat)) {

@@ -36,7 +36,7 @@ export function readCsv<Field extends string>(saved: string, layout: Layout<Fiel
       if (errors.length && lineBreaks) {
         throw new Refusal(`a quotation mark on line ${line} is out of place or never closed.`);
       }
-      table.add(`line ${line}`, cells);
+      table.add(`line ${line}`, cells, errors.length > 0);
       line += 1 + lineBreaks;
     },
   });

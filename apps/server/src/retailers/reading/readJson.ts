@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { describeError } from '../../describeError';
 import { Refusal } from '../../Refusal';
 
 import { checkRowCount } from './limits';
@@ -17,8 +18,16 @@ function asCell(value: unknown): string {
   return typeof value === 'object' ? '' : String(value);
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new Refusal(`its JSON is broken: ${describeError(error).replace(/\s+/g, ' ')}`);
+  }
+}
+
 export function readJson(text: string): ListRow[] {
-  const { data: items } = listSchema.safeParse(JSON.parse(text));
+  const { data: items } = listSchema.safeParse(parseJson(text));
   if (!items) throw new Refusal('its JSON is neither an array nor { "retailers": [...] }.');
   checkRowCount(items.length, LIST_LAYOUT.maxRows);
 

@@ -73,7 +73,7 @@ export class Table<Field extends string> {
     this.lacking = layout.required;
   }
 
-  add(where: string, cells: string[]): void {
+  add(where: string, cells: string[], hasStrayQuote = false): void {
     if (!cells.some(hasText)) return;
     if (this.lacking.length) return this.tryAsHeader(cells);
     // A header comes again after a page break, or where files were joined.
@@ -83,6 +83,8 @@ export class Table<Field extends string> {
     if (cells.slice(this.header.length).some(hasText)) {
       const counts = `${cells.length} cells under ${this.header.length} headings`;
       row.damage = { reason: `${counts}; put quotes round a value with a separator in it`, cells };
+    } else if (hasStrayQuote && cells.length < this.header.length) {
+      row.damage = { reason: 'a quotation mark inside a value must be written twice ("")', cells };
     }
     checkRowCount(this.rows.push(row), this.layout.maxRows);
   }

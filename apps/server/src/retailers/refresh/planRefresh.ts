@@ -21,10 +21,14 @@ export interface RefreshPlan {
   renumbered: Remark[];
 }
 
-const differingFields = (before: Shop, after: Shop): (keyof Shop)[] =>
-  (Object.keys(after) as (keyof Shop)[]).filter((field) =>
-    field === 'games' ? before.games.join() !== after.games.join() : before[field] !== after[field],
+function differingFields(before: Shop, after: Shop): (keyof Shop)[] {
+  const sameGames =
+    before.games.length === after.games.length &&
+    before.games.every((game) => after.games.includes(game));
+  return (Object.keys(after) as (keyof Shop)[]).filter((field) =>
+    field === 'games' ? !sameGames : before[field] !== after[field],
   );
+}
 
 export function planRefresh(list: PreparedList, stored: StoredShops): RefreshPlan {
   const { gone, ...identified } = identifyShops(list.listed, list.refused, stored);

@@ -38,7 +38,7 @@ export const reportLines = (report: RetailerReport, dryRun = false): string[] =>
   ...(dryRun ? changeLines(report.plan) : []),
   ...warningLines(report.warnings, dryRun ? Infinity : MOST_WARNINGS_SHOWN),
   ...report.refused.map(refusalLine),
-  ...report.failedPages.map(({ reason }) => reason),
+  ...new Set(report.failedPages.map(({ reason }) => reason)),
   report.summary,
   ...(dryRun ? ['This was a dry run: nothing was written.'] : []),
 ];

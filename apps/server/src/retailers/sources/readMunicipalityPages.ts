@@ -16,6 +16,8 @@ const PLACEHOLDERS = {
   '{municipalityName}': 'name',
 } as const;
 const LONGEST_REST_MS = 2000;
+/** A site that fails this many pages in a row, for this long, is down or wants no more. */
+const OUTAGE = { pages: 10, ms: 30_000 };
 
 export const hasPlaceholders = ({ location, form = '' }: DocumentAddress): boolean =>
   Object.keys(PLACEHOLDERS).some((placeholder) => (location + form).includes(placeholder));
@@ -47,14 +49,22 @@ export async function readMunicipalityPages(
     );
   }
   const list = emptyList();
+  let lastGood = { index: -1, at: performance.now() };
   for (const [index, seat] of MUNICIPALITY_SEATS.entries()) {
-    onProgress(`Fetching page ${index + 1} of ${MUNICIPALITY_SEATS.length}: ${seat.name}`);
     const askedAt = performance.now();
+    if (index - lastGood.index > OUTAGE.pages && askedAt - lastGood.at > OUTAGE.ms) {
+      const reason = `Asked for no more pages after ${OUTAGE.pages} or more had failed in a row.`;
+      list.failedPages.push({ municipalityCode: seat.code, reason });
+      continue;
+    }
+    onProgress(`Fetching page ${index + 1} of ${MUNICIPALITY_SEATS.length}: ${seat.name}`);
     const rows = await readPage(template, seat).catch((error: unknown) => {
       list.failedPages.push({ municipalityCode: seat.code, reason: describeError(error) });
-      return [];
     });
-    addPart(list, seat.name, rows);
+    if (rows) {
+      addPart(list, seat.name, rows);
+      lastGood = { index, at: askedAt };
+    }
     // The site rests for as long as it worked, so one that struggles is asked less often.
     await sleep(Math.min(performance.now() - askedAt, LONGEST_REST_MS));
   }
