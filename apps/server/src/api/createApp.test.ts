@@ -74,7 +74,7 @@ test('a listed origin may read the sync headers and manage its subscription', as
 
   expect(listed.headers).toMatchObject({
     'access-control-allow-origin': origin,
-    'access-control-expose-headers': 'link, retry-after, x-dataset-id, x-total-count',
+    'access-control-expose-headers': 'date, link, retry-after, x-dataset-id, x-total-count',
   });
   expect(other.headers['access-control-allow-origin']).toBeUndefined();
   expect(preflight.headers).toMatchObject({

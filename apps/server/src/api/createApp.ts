@@ -69,7 +69,7 @@ export async function createApp(settings: Settings): Promise<App> {
   await app.register(cors, {
     origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['link', 'retry-after', DATASET_HEADER, TOTAL_COUNT_HEADER],
+    exposedHeaders: ['date', 'link', 'retry-after', DATASET_HEADER, TOTAL_COUNT_HEADER],
     maxAge: PREFLIGHT_LIFE_SECONDS,
   });
   await app.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });

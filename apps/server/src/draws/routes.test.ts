@@ -2,29 +2,21 @@ import { call, eventually, setDate, setUpDatabase, startTestApi } from '../../te
 import { putDraw } from '../../test/api/records';
 import { startNewDataset } from '../database/dataset';
 
+import { EXAMPLE_DRAW } from './test/resultsRig';
+
 const database = setUpDatabase();
 
 const idsAt = async (api, path) => (await call(api, path)).body.map(({ id }) => id);
 
 test('a draw is served in the shape of the data model', async () => {
   const publishedAt = '2024-05-03T21:40:00.000Z';
-  const draw = {
-    id: 'em-2024-118',
-    game: 'euromillions',
-    drawDate: '2024-05-03',
-    drawNumber: '036/2024',
-    numbers: ['04', '11', '23', '37', '45'],
-    extras: ['03', '09'],
-    jackpot: 32_000_000,
-    prizes: [{ tier: '5+2', winners: 0, amount: 0 }],
-  };
   setDate(publishedAt);
-  await putDraw(database.db, draw);
+  await putDraw(database.db, { ...EXAMPLE_DRAW, publishedAt: new Date(publishedAt) });
 
   const { body } = await call(await startTestApi(database), '/sync/draws');
 
   const additions = { nextJackpot: null, matches: [], correctedAt: null, updatedAt: publishedAt };
-  expect(body).toEqual([{ ...draw, publishedAt, ...additions }]);
+  expect(body).toEqual([{ ...EXAMPLE_DRAW, publishedAt, ...additions }]);
 });
 
 test('since is exact to the millisecond, in any offset', async () => {
