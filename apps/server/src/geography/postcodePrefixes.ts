@@ -23,7 +23,10 @@ export function municipalityOfPostcode(
   locality: string,
 ): MunicipalitySeat | undefined {
   const prefix = postcode.slice(0, 4);
-  const code = CODES.get(prefix + foldedWords(locality).join('')) ?? CODES.get(prefix);
+  // Post boxes have prefixes of their own, just above their town's: 6234 is in 6230.
+  const town = String(Math.floor(Number(prefix) / 5) * 5);
+  const code =
+    CODES.get(prefix + foldedWords(locality).join('')) ?? CODES.get(prefix) ?? CODES.get(town);
   return municipalityByCode(code ?? '');
 }
 

@@ -5,11 +5,12 @@ import { isNumber, LINK_WORDS, wordsOf, type Word } from './words';
 export interface Address {
   /** The street's own name, without "Rua" and the like. */
   street: Word[];
-  /** Every number, and the letter of "12 A" or "Loja B". */
+  /** Every number, the letter of "12 A" or "Loja B", and the side of a road or station. */
   door: Word[];
 }
 
 const UNITS = wordSet('loja lj lote lt bloco bl porta fracao');
+const SIDES = wordSet('norte sul este oeste nascente poente');
 const GENERIC_WORDS = wordSet(`
   rua av ave avda avenida lg lgo largo pc pca pr praca pct praceta tv trav travessa al alameda
   cc calc calcada bc beco est estr estrada en nac nacional urb urbanizacao ed edif edificio
@@ -18,7 +19,7 @@ const GENERIC_WORDS = wordSet(`
 const FLOOR_OR_NO_NUMBER = /\b[rs] ?\/ ?[cn]\b/gi;
 
 function isDoor({ text }: Word, previous: Word | undefined): boolean {
-  if (isNumber(text)) return true;
+  if (isNumber(text) || SIDES.has(text)) return true;
   return (
     /^[a-h]$/.test(text) && !!previous && (isNumber(previous.text) || UNITS.has(previous.text))
   );

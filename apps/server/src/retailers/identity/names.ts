@@ -2,7 +2,7 @@ import { foldedWords } from '@sorte-perto/domain/fold';
 
 import { wordSet } from '../wordSet';
 
-import { compareWords, LINK_WORDS, TRADES, wordsOf, type Word } from './words';
+import { areSameWord, compareWords, LINK_WORDS, TRADES, wordsOf, type Word } from './words';
 
 export interface Name {
   /** Without spaces, since "Snack Bar" is also "Snackbar". */
@@ -11,7 +11,9 @@ export interface Name {
 }
 
 const COMPANY_FORMS = wordSet('lda ld ltda limitada unipessoal unip soc sociedade');
-const PUBLIC_COMPANY = /[ ,]S\.? ?A\.?$/;
+const PUBLIC_COMPANY = /(?:, ?S\.?| S\.) ?A\.?$/;
+
+const isTrade = (...spellings: Word[]): boolean => spellings.some(({ text }) => TRADES.has(text));
 
 export function readName(name: string): Name {
   const all = wordsOf(name.replace(PUBLIC_COMPANY, '')).filter(
@@ -24,14 +26,25 @@ export function readName(name: string): Name {
   };
 }
 
+/** The trade may move, but "Porto/Braga" and "Braga/Porto" are the two sides of a road. */
+function keepOrder(a: Word[], b: Word[]): boolean {
+  const [fewer, more] = a.length < b.length ? [a, b] : [b, a];
+  let last = -1;
+  return fewer.every((word) => {
+    if (more.some((other) => isTrade(word, other) && areSameWord(word, other))) return true;
+    last = more.findIndex((other, index) => index > last && areSameWord(word, other));
+    return last >= 0;
+  });
+}
+
 /** 0 for different names, and more the closer that two spellings of one name are. */
 export function nameLikeness(a: Name, b: Name, locality: string): number {
   if (a.letters === b.letters) return 3;
   const { shared, added } = compareWords(a.words, b.words);
-  if (!added || !shared.length) return 0;
+  if (!added || !shared.length || !keepOrder(a.words, b.words)) return 0;
   if (!added.length) return 2;
   // "Papelaria Sol" can become "Papelaria e Tabacaria Sol de Braga", but not "Papelaria Sol II".
-  const town = foldedWords(locality);
-  const addsLittle = added.every(({ text }) => TRADES.has(text) || town.includes(text));
-  return addsLittle && shared.some(({ text }) => !TRADES.has(text)) ? 1 : 0;
+  const optional = [...foldedWords(locality), 'sa'];
+  const addsLittle = added.every((word) => isTrade(word) || optional.includes(word.text));
+  return addsLittle && shared.some((word) => !isTrade(word)) ? 1 : 0;
 }

@@ -1,31 +1,54 @@
 import { groupBy } from '../groupBy';
 import type { Clues, Shop } from '../shop';
 
-import { readAddress } from './addresses';
+import { readAddress, type Address } from './addresses';
 import { readName } from './names';
-import { compareWords, soundKey, wordsOf, type Word } from './words';
+import { compareWords, soundKey, type Word } from './words';
 
-/** When more missing shops than this share a clue, all are kept without a closer look. */
-const MOST_SHOPS_COMPARED = 100;
+/** Up to here, every refused row is compared with every missing shop. */
+const MOST_COMPARISONS = 500_000;
+/** Past it, only with those that share a clue word for word. A larger crowd is kept whole. */
+const MOST_SHOPS_WITH_CLUE = 25;
 
-/** The words of the name, the address, the postcode and the phone. */
-function evidenceOf({ name, address, postcode, phone }: Omit<Clues, 'sourceId'>): Word[][] {
-  const { street, door } = readAddress(address);
-  const numbers = [postcode.replace('-', ''), phone ?? ''].map(wordsOf);
-  return [readName(name).words, [...street, ...door], ...numbers];
+interface Evidence extends Address, Pick<Clues, 'postcode' | 'phone'> {
+  name: Word[];
+  address: Word[];
 }
 
-const keysOf = (evidence: Word[][]): string[] =>
-  evidence.flatMap((words, kind) => (words.length ? `${kind} ${soundKey(words)}` : []));
+function evidenceOf({ name, address, postcode, phone }: Omit<Clues, 'sourceId'>): Evidence {
+  const { street, door } = readAddress(address);
+  return {
+    name: readName(name).words,
+    address: [...street, ...door],
+    street,
+    door,
+    postcode,
+    phone,
+  };
+}
 
-/** Two clues must agree, or the only one that the row has. Phones change, so one never counts against. */
-function fits(row: Word[][], shop: Word[][]): boolean {
-  const agreeing = row.filter((words, kind) => {
-    const { shared, added } = compareWords(words, shop[kind] ?? []);
-    return shared.length && added;
-  });
-  const lastingClues = row.slice(0, -1).filter((words) => words.length);
-  return agreeing.length >= Math.min(2, lastingClues.length);
+const keysOf = ({ name, address, postcode, phone }: Evidence): string[] =>
+  [soundKey(name), soundKey(address), postcode, phone ?? ''].filter(Boolean);
+
+const overlap = (a: Word[], b: Word[]): boolean => compareWords(a, b).shared.length > 0;
+
+function isWithin(a: Word[], b: Word[]): boolean {
+  const { shared, added } = compareWords(a, b);
+  return shared.length > 0 && added !== undefined;
+}
+
+/** Two clues must agree, or the only one that the row has. */
+function fits(row: Evidence, shop: Evidence): boolean {
+  const isNextDoor = !compareWords(row.door, shop.door).added;
+  const agreeing = [
+    isWithin(row.name, shop.name),
+    !isNextDoor && (overlap(row.street, shop.street) || isWithin(row.address, shop.address)),
+    row.postcode === shop.postcode,
+    row.phone && row.phone === shop.phone,
+  ];
+  // Phones change, so one can only count in a shop's favour.
+  const lastingClues = [row.name, row.address, row.postcode].filter((clue) => clue.length);
+  return agreeing.filter(Boolean).length >= (lastingClues.length > 1 ? 2 : 1);
 }
 
 /**
@@ -35,15 +58,18 @@ function fits(row: Word[][], shop: Word[][]): boolean {
 export function shopsOfRefusedRows(refused: Clues[], missing: Shop[]): Set<string> {
   const ids = new Set<string>();
   if (!refused.length || !missing.length) return ids;
-  const shops = missing.map((shop) => ({ id: shop.id, evidence: evidenceOf(shop) }));
-  const byClue = groupBy(shops, ({ evidence }) => keysOf(evidence));
+  const shops = missing.map((shop) => ({ id: shop.id, ...evidenceOf(shop) }));
+  const rows = refused.map(evidenceOf);
+  if (rows.length * shops.length <= MOST_COMPARISONS) {
+    return new Set(shops.filter((shop) => rows.some((row) => fits(row, shop))).map(({ id }) => id));
+  }
 
-  for (const clues of refused) {
-    const row = evidenceOf(clues);
+  const byClue = groupBy(shops, keysOf);
+  for (const row of rows) {
     for (const key of keysOf(row)) {
       const sharing = byClue.get(key) ?? [];
-      const isCrowd = sharing.length > MOST_SHOPS_COMPARED;
-      for (const { id, evidence } of sharing) if (isCrowd || fits(row, evidence)) ids.add(id);
+      const isCrowd = sharing.length > MOST_SHOPS_WITH_CLUE;
+      for (const shop of sharing) if (isCrowd || fits(row, shop)) ids.add(shop.id);
       if (isCrowd) byClue.delete(key);
     }
   }

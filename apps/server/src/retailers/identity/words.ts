@@ -19,6 +19,7 @@ export const TRADES = wordSet(`
   restaurante cervejaria mercearia minimercado supermercado bazar casa loja agencia`);
 const TITLES = wordSet('sao santa santo senhor senhora doutor dona dom');
 
+const ROMAN_NUMERAL = /^[ivx]+$/;
 const SPELLINGS: [RegExp, string][] = [
   [/ph/g, 'f'],
   [/ch/g, 'x'],
@@ -37,9 +38,10 @@ export const isNumber = (text: string): boolean => /^\d/.test(text);
 
 function readWord(token: string): Word {
   const text = token.replace(/^0+(?=\d)|\W$/, '');
+  const sound = SPELLINGS.reduce((spelt, rule) => spelt.replace(...rule), text) || text;
   return {
     text,
-    sound: SPELLINGS.reduce((sound, rule) => sound.replace(...rule), text) || text,
+    sound: ROMAN_NUMERAL.test(text) ? text : sound,
     isShortened: !isNumber(text) && text !== token,
   };
 }
@@ -55,7 +57,7 @@ function abbreviates(short: Word, { text }: Word): boolean {
   if (!short.isShortened && !TRADES.has(text) && !TITLES.has(text)) return false;
   let found = 0;
   for (const letter of text) if (letter === short.text[found]) found++;
-  return found === short.text.length && !TRADES.has(short.text);
+  return found === short.text.length && short.text[0] === text[0] && !TRADES.has(short.text);
 }
 
 const sortedLetters = (text: string): string => [...text].sort().join('');
@@ -75,7 +77,10 @@ const soundAlike = (a: Word, b: Word): boolean => a.sound === b.sound;
 const isVariant = (a: Word, b: Word): boolean =>
   a.sound[0] === b.sound[0] &&
   !isNumber(a.text) &&
+  !(ROMAN_NUMERAL.test(a.text) && ROMAN_NUMERAL.test(b.text)) &&
   (abbreviates(a, b) || abbreviates(b, a) || isTypo(a, b));
+
+export const areSameWord = (a: Word, b: Word): boolean => soundAlike(a, b) || isVariant(a, b);
 
 export interface WordComparison {
   shared: Word[];

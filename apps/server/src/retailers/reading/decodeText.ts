@@ -3,7 +3,7 @@ import { chardet } from 'jschardet';
 
 import { Refusal } from '../../Refusal';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 const SAMPLE_BYTES = 32 * 1024;
 
 export function decodeText(bytes: Buffer): string {

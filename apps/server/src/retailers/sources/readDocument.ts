@@ -5,7 +5,7 @@ import { createPoliteClient } from '../../http/politeClient';
 import { Refusal } from '../../Refusal';
 import { checkSize, MAX_FILE_BYTES } from '../reading/limits';
 
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+const http = createPoliteClient({ maxBytes: MAX_FILE_BYTES, timeoutMs: 60_000 });
 
 export interface DocumentAddress {
   /** A path or a URL. */
@@ -18,7 +18,6 @@ export const isUrl = (location: string): boolean => /^https?:\/\//i.test(locatio
 
 async function loadBytes({ location, form }: DocumentAddress): Promise<Buffer> {
   if (isUrl(location)) {
-    const http = createPoliteClient({ maxBytes: MAX_FILE_BYTES, timeoutMs: DOWNLOAD_TIMEOUT_MS });
     return (await (form ? http.post(location, form) : http.get(location))).bytes;
   }
   checkSize((await stat(location)).size, MAX_FILE_BYTES);

@@ -49,9 +49,9 @@ export async function readMunicipalityPages(
     );
   }
   const list = emptyList();
-  let lastGood = { index: -1, at: performance.now() };
+  let lastGood = { index: -1, at: Date.now() };
   for (const [index, seat] of MUNICIPALITY_SEATS.entries()) {
-    const askedAt = performance.now();
+    const askedAt = Date.now();
     if (index - lastGood.index > OUTAGE.pages && askedAt - lastGood.at > OUTAGE.ms) {
       const reason = `Asked for no more pages after ${OUTAGE.pages} or more had failed in a row.`;
       list.failedPages.push({ municipalityCode: seat.code, reason });
@@ -66,7 +66,7 @@ export async function readMunicipalityPages(
       lastGood = { index, at: askedAt };
     }
     // The site rests for as long as it worked, so one that struggles is asked less often.
-    await sleep(Math.min(performance.now() - askedAt, LONGEST_REST_MS));
+    await sleep(Math.min(Date.now() - askedAt, LONGEST_REST_MS));
   }
   return list;
 }
