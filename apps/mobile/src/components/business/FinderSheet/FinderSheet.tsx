@@ -115,5 +115,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   handle: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
   grip: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.outline },
-  list: { paddingHorizontal: space.page, paddingBottom: space.md },
+  list: { paddingHorizontal: space.page, paddingBottom: space.md, backgroundColor: colors.surface },
 }));

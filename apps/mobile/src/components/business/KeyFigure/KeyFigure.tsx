@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
-    gap: space.xs,
+    columnGap: space.xs,
+    rowGap: space.sm,
   },
   tight: { columnGap: 2 },
 });

@@ -93,8 +93,8 @@ const useStyles = themedStyles(({ colors, textScale }) => {
     hollow: { borderWidth: 1, borderColor: colors.outline },
     tick: {
       position: 'absolute',
-      top: -5,
-      right: -3,
+      top: -8,
+      right: -4,
       padding: 1,
       borderWidth: 2,
       borderRadius: radius.round,

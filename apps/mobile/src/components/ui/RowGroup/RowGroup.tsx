@@ -23,9 +23,9 @@ export function RowGroup({ children, ...rest }: ViewProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isTextLarge }) => ({
   group: {
-    paddingHorizontal: space.md,
+    paddingHorizontal: isTextLarge ? space.sm : space.md,
     borderWidth: 1,
     borderRadius: radius.card,
     borderColor: colors.outlineVariant,
