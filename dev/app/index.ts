@@ -8,6 +8,7 @@ import { deviceEvents } from '@sorte-perto/mobile/adapters/deviceEvents';
 import { readDeviceLanguage } from '@sorte-perto/mobile/adapters/deviceLanguage';
 import { createHttpSyncClient } from '@sorte-perto/mobile/adapters/httpSyncClient';
 import { createServerPush } from '@sorte-perto/mobile/adapters/serverPush';
+import { enableScreens } from 'react-native-screens';
 
 import { PaperMap } from './map/PaperMap';
 import { pretendedPlace, showRibbon } from './ribbon';
@@ -15,6 +16,9 @@ import { createBrowserLocation } from './standIns/browserLocation';
 import { createLocalPush } from './standIns/localPush';
 import { shownLinks, shownShareSheet } from './standIns/shownLinks';
 import { shownNotifier } from './standIns/shownNotifier';
+
+// As on phones, a tab that is not in front is taken off the screen.
+enableScreens();
 
 // Journeys share one build, and each names a server of its own.
 const api = createApiClient(

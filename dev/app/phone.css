@@ -12,7 +12,9 @@ body {
   flex-direction: column;
   margin: auto;
   overflow: hidden;
-  font: 13px system-ui, sans-serif;
+  font:
+    13px system-ui,
+    sans-serif;
   /* Keeps dialogs, which are fixed to the window, inside the phone. */
   transform: scale(1);
 }

@@ -3,12 +3,24 @@ import './paperMap.css';
 
 import type { MapSurfaceProps } from '@/services/map/MapSurface';
 import { useTheme } from '@/theme';
-import { map as createMap, svg, type Map } from 'leaflet';
+import { map as createMap, svg, type Map, type MapOptions } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { drawPortugal } from './drawPortugal';
 import { PaperMarker, PlayerDot } from './PaperMarker';
+
+const MAP_OPTIONS: MapOptions = {
+  zoomControl: false,
+  attributionControl: false,
+  keyboard: false,
+  trackResize: false,
+  // Leaflet ignores a new camera position while a zoom is being animated.
+  zoomAnimation: false,
+  zoomSnap: 0,
+  minZoom: 4,
+  maxZoom: 20,
+};
 
 /** Stands in for Google's map, with no network: coast, town names, pan and zoom. */
 export function PaperMap(props: MapSurfaceProps): ReactNode {
@@ -22,19 +34,7 @@ export function PaperMap(props: MapSurfaceProps): ReactNode {
     const resizing = new ResizeObserver(() => {
       if (element.clientHeight === 0) return;
       if (created) return void created.invalidateSize();
-      const bare = {
-        zoomControl: false,
-        attributionControl: false,
-        keyboard: false,
-        trackResize: false,
-      };
-      created = createMap(element, {
-        ...bare,
-        zoomSnap: 0,
-        minZoom: 4,
-        maxZoom: 20,
-        renderer: svg({ padding: 1 }),
-      });
+      created = createMap(element, { ...MAP_OPTIONS, renderer: svg({ padding: 1 }) }).fitWorld();
       drawPortugal(created);
       setMap(created);
     });

@@ -43,7 +43,8 @@ export function PaperMarker({ map, marker, label, handlers }: PaperMarkerProps):
     });
     if (count > 1) layer.on('click', () => pressCluster());
     else layer.bindPopup(openCallout, { className: 'callout', closeButton: false, autoPan: false });
-    layer.addTo(map);
+    // Out of the tab order: with a keyboard, the lists reach the same shops sooner.
+    Object.assign(layer.addTo(map).getElement() ?? {}, { ariaLabel: label, tabIndex: -1 });
     return () => void layer.remove();
   }, [map, art, lat, lng, count, label, interactive]);
 

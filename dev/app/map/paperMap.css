@@ -17,7 +17,7 @@
   --ink: #d8c2bd;
 }
 
-.paper-map .leaflet-container {
+.paper-map > div {
   height: 100%;
   background: var(--sea);
 }
