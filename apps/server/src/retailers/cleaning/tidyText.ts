@@ -9,6 +9,8 @@ const KEPT_AS_TEXT = /^(?:="(.*)"|'([\d+-].*))$/;
 /** Most cells have nothing but Portuguese letters, plain signs and single spaces. */
 const NEEDS_WORK = /[^ -[\]-~ªºÀ-ÿ]| {2}|^[ =']| $/;
 const HAS_UNTIDY_PARTS = /[*\r\n\\]|(?:^|\s),|,(?! \w)/;
+/** Beyond any text that we accept. It keeps the patterns quick on a cell that holds a whole page. */
+const MOST_CHARACTERS_READ = 500;
 
 function tidy(cell: string): string {
   const text = cell.normalize().replace(INVISIBLE, '').replace(UNTIDY_SPACE, ' ');
@@ -18,7 +20,7 @@ function tidy(cell: string): string {
 /** One line with single spaces. A mark for "no value" gives the empty string. */
 export function tidyText(cell: string | undefined): string {
   if (!cell) return '';
-  const text = NEEDS_WORK.test(cell) ? tidy(cell) : cell;
+  const text = (NEEDS_WORK.test(cell) ? tidy(cell) : cell).slice(0, MOST_CHARACTERS_READ);
   return NO_VALUE.test(text) ? '' : text;
 }
 

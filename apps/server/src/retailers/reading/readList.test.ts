@@ -109,11 +109,10 @@ describe('XLSX', () => {
     expect((await read(workbook))[0].where).toBe('sheet Aveiro, line 4');
   });
 
-  test('refuses by the size in its index a workbook that would unpack too large', async () => {
-    const archive = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(4) }));
-    const unpackedSizeAt = archive.indexOf('PK\x01\x02') + 24;
-    archive.writeUInt32LE(MAX_UNPACKED_BYTES + 1, unpackedSizeAt);
-    await expect(read(archive)).rejects.toThrow('unpacked, it passes the limit of 100 MB');
+  test('refuses a small workbook that would unpack too large', async () => {
+    const sheet = new Uint8Array(MAX_UNPACKED_BYTES + 1);
+    const archive = zipSync({ 'xl/worksheets/sheet1.xml': sheet }, { level: 1 });
+    await expect(read(archive)).rejects.toThrow('unpacked, it passes the limit of 64 MB');
   });
 });
 

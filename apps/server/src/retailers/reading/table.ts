@@ -22,7 +22,7 @@ export interface Row<Field extends string> {
 export type Columns<Field extends string> = Map<Field, number[]>;
 
 const FILLER_WORD = /^d[aeo]s?$/;
-const NOTE_IN_BRACKETS = /\(.*\)|\[.*\]/;
+const NOTE_IN_BRACKETS = /[([][^([\])]*[)\]]/g;
 
 const headingKey = (heading: string): string =>
   foldedWords(heading.replace(NOTE_IN_BRACKETS, ''))
