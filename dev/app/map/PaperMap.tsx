@@ -7,7 +7,7 @@ import { map as createMap, svg, type Map, type MapOptions } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { drawPortugal } from './drawPortugal';
+import { drawPortugal, nameTowns } from './drawPortugal';
 import { PaperMarker, PlayerDot } from './PaperMarker';
 
 const MAP_OPTIONS: MapOptions = {
@@ -66,6 +66,7 @@ export function PaperMap(props: MapSurfaceProps): ReactNode {
     );
   });
   useEffect(() => moveCamera(), [map, focus]);
+  useEffect(() => (map ? nameTowns(map, markers) : undefined), [map, markers]);
 
   return (
     <div className={`paper-map ${useTheme().scheme}`} data-testid={handlers ? 'map' : 'small-map'}>

@@ -45,6 +45,7 @@
   color: var(--ink);
   font: 12px PlusJakartaSans_700Bold;
   text-align: center;
+  white-space: nowrap;
   text-shadow: 0 0 3px var(--land);
 }
 

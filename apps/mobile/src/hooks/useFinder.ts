@@ -28,7 +28,8 @@ export interface Finder {
   setGame: (game: SoldGameId | null) => void;
   setFocus: (focus: Bounds) => void;
   showNearest: (origin: Point | null) => void;
-  frameMatches: () => void;
+  /** Takes the text itself, because `query` may still be a keystroke behind. */
+  frameMatches: (typed: string) => void;
 }
 
 export function useFinder(catalog: Catalog, query: string): Finder {
@@ -63,9 +64,9 @@ export function useFinder(catalog: Catalog, query: string): Finder {
       setFocus(viewAround(point, pointsAt(catalog.columns, closest)));
     },
 
-    frameMatches() {
-      if (listing?.kind === 'search' && rows.length > 0)
-        setFocus(viewOf(pointsAt(catalog.columns, rows)));
+    frameMatches(typed) {
+      const matches = catalog.search.retailers(typed, selling);
+      if (typed.trim() && matches.length > 0) setFocus(viewOf(pointsAt(catalog.columns, matches)));
     },
   };
 }

@@ -57,5 +57,8 @@ export function viewAround(centre: Point, points: Point[]): Bounds {
   return viewOf([centre, ...points, ...mirrored]);
 }
 
-export const viewOfTerritory = (territory: TerritoryId): Bounds =>
-  widen(TERRITORY_BOUNDS[territory], 0.16);
+/** With room below for the map's buttons, which would otherwise cover the Algarve. */
+export const viewOfTerritory = (territory: TerritoryId): Bounds => ({
+  ...widen(TERRITORY_BOUNDS[territory], 0.16),
+  south: widen(TERRITORY_BOUNDS[territory], 0.27).south,
+});

@@ -9,7 +9,9 @@ import type { MapMarker } from './MapSurface';
 /** More than this makes the native map stutter. */
 const MOST_MARKERS = 150;
 const TILE_POINTS = 256;
-const CLUSTER_RADIUS_POINTS = 60;
+/** Clusters stay as they are until the zoom has changed by this much. */
+const ZOOM_STEP = 0.25;
+const CLUSTER_RADIUS_POINTS = 64;
 const CELL_POINTS = 20;
 /** A degree of longitude is this much of a degree of latitude in Portugal. */
 const LONGITUDE_SHRINK = 0.77;
@@ -66,10 +68,11 @@ function markerOf(cells: Cell[], columns: RetailerColumns): MapMarker {
 function clusterAt(columns: RetailerColumns, rows: Row[], area: Bounds, zoom: number): MapMarker[] {
   const cells = gatherCells(columns, rows, area, zoom);
   const index = new Supercluster<{ cell: number }, object>({
-    minZoom: zoom,
-    maxZoom: zoom,
+    minZoom: 0,
+    maxZoom: 0,
     radius: CLUSTER_RADIUS_POINTS,
-    extent: TILE_POINTS,
+    // One level, as wide as the world is now: Supercluster's own levels are whole numbers.
+    extent: TILE_POINTS * 2 ** zoom,
     nodeSize: 16,
   }).load(
     cells.map(({ rows: { length }, latSum, lngSum }, cell) => ({
@@ -78,8 +81,8 @@ function clusterAt(columns: RetailerColumns, rows: Row[], area: Bounds, zoom: nu
       geometry: { type: 'Point', coordinates: [lngSum / length, latSum / length] },
     })),
   );
-  const clusters = index.getClusters([-180, -90, 180, 90], zoom);
-  if (clusters.length > MOST_MARKERS) return clusterAt(columns, rows, area, zoom - 1);
+  const clusters = index.getClusters([-180, -90, 180, 90], 0);
+  if (clusters.length > MOST_MARKERS) return clusterAt(columns, rows, area, zoom - ZOOM_STEP);
   return clusters.map(({ properties }) => {
     const members =
       'cluster_id' in properties
@@ -97,6 +100,7 @@ export function markersInView(
   view: Bounds,
   width: number,
 ): MapMarker[] {
-  const zoom = Math.round(Math.log2((360 * width) / (TILE_POINTS * (view.east - view.west))));
+  const exactZoom = Math.log2((360 * width) / (TILE_POINTS * (view.east - view.west)));
+  const zoom = Math.round(exactZoom / ZOOM_STEP) * ZOOM_STEP;
   return clusterAt(columns, rows, widen(view, OVERSCAN), Math.min(22, Math.max(0, zoom)));
 }

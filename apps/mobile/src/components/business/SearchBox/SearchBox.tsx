@@ -16,7 +16,7 @@ export interface SearchBoxHandle {
 interface SearchBoxProps {
   ref: Ref<SearchBoxHandle>;
   onSearch: (query: string) => void;
-  onSubmit: () => void;
+  onSubmit: (query: string) => void;
 }
 
 /** Holds its own text, so a keystroke draws only this box. Results follow in a transition. */
@@ -42,7 +42,7 @@ export function SearchBox({ ref, onSearch, onSubmit }: SearchBoxProps): ReactNod
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={change}
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={() => onSubmit(text)}
         style={[styles.box, text !== '' && styles.clearable]}
       />
       <View style={styles.glass}>
