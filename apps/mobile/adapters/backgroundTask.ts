@@ -13,6 +13,9 @@ const INTERVAL_MINUTES = 15;
 export function collectInBackground(runtime: Runtime, push: ServerPush): void {
   defineTask(TASK_NAME, async () => {
     try {
+      await runtime.ready;
+      // The process may be days old, and alerts allowed since then in the system settings.
+      await runtime.alerts.permission.refresh();
       await runtime.catchUp();
       await push.collect();
       return BackgroundTaskResult.Success;

@@ -7,8 +7,14 @@ import type { DeviceEvents } from '@/services/sync/DeviceEvents';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const deviceEvents: DeviceEvents = {
-  onConnectivity: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  onConnectivity(listener) {
+    const undos = [
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+      // iOS does not report a change that came while the app was in the background.
+      deviceEvents.onForeground(() => void NetInfo.refresh()),
+    ];
+    return () => undos.forEach((undo) => undo());
+  },
 
   onForeground(listener) {
     const listening = AppState.addEventListener('change', (state) => {

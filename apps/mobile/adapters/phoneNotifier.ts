@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { Notifier, Reminder, SystemAlert } from '@/services/alerts/Notifier';
 
@@ -25,10 +26,12 @@ const identify = ({ id, at, title, body }: Reminder): string =>
 
 export const phoneNotifier: Notifier = {
   readPermission: () => Notifications.getPermissionsAsync(),
-  requestPermission: () => Notifications.requestPermissionsAsync(),
+  requestPermission: () =>
+    Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
   async nameChannels(channels) {
+    if (Platform.OS !== 'android') return;
     const importance = Notifications.AndroidImportance.DEFAULT;
     for (const { id, name } of channels) {
       await Notifications.setNotificationChannelAsync(id, { name, importance });

@@ -29,6 +29,8 @@ export function GoogleMarker({ marker, label, handlers }: GoogleMarkerProps): Re
       anchor={markerBox(count).anchor}
       tracksViewChanges={stage !== 'drawn'}
       accessibilityLabel={label}
+      // Google gives screen readers a marker's title. On a cluster it would also open as a callout.
+      title={count === 1 ? label : undefined}
       onPress={count > 1 ? () => handlers?.onClusterPress(marker) : undefined}
     >
       <View collapsable={false} onLayout={() => setStage('laidOut')}>
