@@ -1,7 +1,7 @@
 import type { Point } from '@sorte-perto/domain/distance';
 import type { Bounds } from '@sorte-perto/domain/territory';
 import { router } from 'expo-router';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FinderSheet } from '@/components/business/FinderSheet';
@@ -41,7 +41,7 @@ function Finder({ catalog }: { catalog: Catalog }): ReactNode {
   function listNearest(origin: Point | null): void {
     Keyboard.dismiss();
     searchBox.current?.clear();
-    finder.showNearest(origin);
+    startTransition(() => finder.showNearest(origin));
   }
 
   const seeResults = { label: t('map.seeResults'), onPress: () => router.navigate(paths.results) };

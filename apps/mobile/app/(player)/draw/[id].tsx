@@ -1,32 +1,27 @@
-import { isWin, outcomesInDraw } from '@sorte-perto/domain/checkKeys';
 import { lastClaimDay } from '@sorte-perto/domain/payout';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DrawCard } from '@/components/business/DrawCard';
+import { KeysInDraw } from '@/components/business/KeysInDraw';
 import { MatchGrid } from '@/components/business/MatchGrid';
-import { OutcomeCard } from '@/components/business/OutcomeCard';
 import { PrizeTable } from '@/components/business/PrizeTable';
 import { NotDownloaded } from '@/components/feedback/NotDownloaded';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
-import { Section } from '@/components/ui/Section';
-import { paths } from '@/config/paths';
 import { useHandOff } from '@/hooks/useHandOff';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useDraws, useKeys } from '@/hooks/useStored';
+import { useDraws } from '@/hooks/useStored';
 import { useWording } from '@/hooks/useWording';
 import { drawTitle, sharedDrawText } from '@/i18n/drawText';
-import { keyName } from '@/i18n/outcomeText';
 
 export default function DrawScreen(): ReactNode {
   const { id } = useLocalSearchParams();
   const wording = useWording();
   const { t, day } = wording;
   const draw = useDraws().find((stored) => stored.id === id);
-  const keys = useKeys();
   const handOff = useHandOff();
   const refreshControl = usePullToRefresh();
 
@@ -38,7 +33,6 @@ export default function DrawScreen(): ReactNode {
     );
   }
 
-  const outcomes = outcomesInDraw(keys, draw);
   const share = (): void => handOff.share(sharedDrawText(wording, draw));
   return (
     <Screen
@@ -62,26 +56,7 @@ export default function DrawScreen(): ReactNode {
             { label: t('results.claimBy'), value: day(lastClaimDay(draw.drawDate), 'date') },
           ]}
         />
-        {outcomes.length > 0 && (
-          <Section title={t('keys.title')}>
-            {outcomes.map((outcome) => (
-              <OutcomeCard
-                key={outcome.key.id}
-                outcome={outcome}
-                title={keyName(wording, outcome.key)}
-              >
-                {isWin(outcome) && (
-                  <Button
-                    label={t('wins.see')}
-                    look="tonal"
-                    compact
-                    onPress={() => router.navigate(paths.key(outcome.key.id))}
-                  />
-                )}
-              </OutcomeCard>
-            ))}
-          </Section>
-        )}
+        <KeysInDraw draw={draw} />
         <MatchGrid draw={draw} />
         <PrizeTable draw={draw} />
         <Hint>{t('results.officialOnly')}</Hint>

@@ -2,15 +2,13 @@ import type { Point } from '@sorte-perto/domain/distance';
 import { SOLD_GAME_IDS, type SoldGameId } from '@sorte-perto/domain/games';
 import type { District, Municipality, Retailer } from '@sorte-perto/domain/retailer';
 import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import type KDBush from 'kdbush';
 
 import { range } from '@/utils/lists';
 
 import { retailerAt, type RetailerColumns, type Row } from './retailerColumns';
 import { SearchIndex } from './SearchIndex';
-
-/** Smaller leaves than kdbush's 64 mean fewer distances for a search of 20. */
-const LEAF_SIZE = 16;
+import { buildSpatialIndex } from './spatialIndex';
 
 interface CatalogData {
   columns: RetailerColumns;
@@ -72,8 +70,10 @@ export class Catalog {
   /** The `count` rows of `among` that are closest to `origin`, closest first. */
   nearest(origin: Point, count: number, among: Row[] = this.rows): Row[] {
     const wanted = among === this.rows ? null : new Set(among);
-    const isWanted = wanted ? (row: Row): boolean => wanted.has(row) : undefined;
-    return around(this.spatialIndex(), origin.lng, origin.lat, count, Infinity, isWanted);
+    const rowOf = (id: number): Row => this.columns.spatialOrder[id]!;
+    const isWanted = wanted ? (id: number): boolean => wanted.has(rowOf(id)) : undefined;
+    const { lat, lng } = origin;
+    return around(this.spatialIndex(), lng, lat, count, Infinity, isWanted).map(rowOf);
   }
 
   /** Builds the indexes in short steps, so that the first tap or keystroke finds them ready. */
@@ -84,10 +84,7 @@ export class Catalog {
   }
 
   private spatialIndex(): KDBush {
-    if (this.builtSpatialIndex) return this.builtSpatialIndex;
-    const { lat, lng } = this.columns;
-    const index = new KDBush(lat.length, LEAF_SIZE);
-    for (const row of this.rows) index.add(lng[row]!, lat[row]!);
-    return (this.builtSpatialIndex = index.finish());
+    const { lat, lng, spatialOrder } = this.columns;
+    return (this.builtSpatialIndex ??= buildSpatialIndex(lat, lng, spatialOrder));
   }
 }

@@ -1,6 +1,10 @@
 import type { Retailer } from '@sorte-perto/domain/retailer';
 import { z } from 'zod';
 
+import { range } from '@/utils/lists';
+
+import { buildSpatialIndex } from './spatialIndex';
+
 /** A retailer's position in every column. */
 export type Row = number;
 
@@ -20,6 +24,8 @@ export const retailerColumnsSchema = z
     phone: column<string | null>(),
     lat: column<number>(),
     lng: column<number>(),
+    /** The rows as the spatial index wants them. */
+    spatialOrder: column<Row>(),
     /** Positions in `shared`, which holds once what many retailers have in common. */
     place: column<number>(),
     traits: column<number>(),
@@ -51,14 +57,16 @@ export function toColumns(retailers: Retailer[]): RetailerColumns {
   const traits = deduplicate(
     retailers.map(({ precision, games, updatedAt }) => ({ precision, games, updatedAt })),
   );
+  const [lat, lng] = [pluck('lat'), pluck('lng')];
   return {
     id: pluck('id'),
     name: pluck('name'),
     address: pluck('address'),
     postcode: pluck('postcode'),
     phone: pluck('phone'),
-    lat: pluck('lat'),
-    lng: pluck('lng'),
+    lat,
+    lng,
+    spatialOrder: [...buildSpatialIndex(lat, lng, range(lat.length)).ids],
     place: places.positions,
     traits: traits.positions,
     shared: { places: places.distinct, traits: traits.distinct },

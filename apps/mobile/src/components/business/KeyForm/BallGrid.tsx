@@ -18,23 +18,23 @@ const FILLERS = range(12);
 
 interface BoxProps {
   ball: number;
-  label: string;
-  /** The game's colour, or none for the gold of stars and lucky numbers. */
-  game?: GameId;
+  game: GameId;
+  kind: 'numbers' | BallsShape['extraKind'];
   isMarked: boolean;
   onMark: (ball: string, isMarked: boolean) => void;
 }
 
 /** A marked box turns into a ball, so shape tells as well as colour. */
-const Box = memo(function Box({ ball, label, game, isMarked, onMark }: BoxProps): ReactNode {
+const Box = memo(function Box({ ball, game, kind, isMarked, onMark }: BoxProps): ReactNode {
   const styles = useStyles();
   const { colors, gameColors } = useTheme();
-  const backgroundColor = game ? gameColors[game] : colors.star;
-  const markedInk = game ? 'onBrand' : 'onStar';
+  const { t } = useWording();
+  const backgroundColor = kind === 'numbers' ? gameColors[game] : colors.star;
+  const markedInk = kind === 'numbers' ? 'onBrand' : 'onStar';
   return (
     <Tappable
       role="checkbox"
-      label={label}
+      label={t(`keyForm.cell.${kind}`, { ball })}
       on={isMarked}
       onPress={() => onMark(ballText(ball), !isMarked)}
       style={[styles.cell, styles.box, isMarked && [styles.marked, { backgroundColor }]]}
@@ -81,8 +81,8 @@ export function BallGrid({ game, shape, part }: BallGridProps): ReactNode {
           <Box
             key={index}
             ball={index + 1}
-            label={t(`keyForm.cell.${kind}`, { ball: index + 1 })}
-            game={part === 'numbers' ? game : undefined}
+            game={game}
+            kind={kind}
             isMarked={marked.includes(ballText(index + 1))}
             onMark={mark}
           />

@@ -39,10 +39,12 @@ function useWhileFocused<Value>(value: Value): Value {
   return isFocused ? value : kept;
 }
 
-export const RetailerMap = memo(function RetailerMap(props: RetailerMapProps): ReactNode {
-  const { focus, fix, bottomInset, onFocus, onViewChange } = props;
-  const catalog = useWhileFocused(props.catalog);
-  const rows = useWhileFocused(props.rows);
+export function RetailerMap({ catalog, rows, ...rest }: RetailerMapProps): ReactNode {
+  return <MarkedMap catalog={useWhileFocused(catalog)} rows={useWhileFocused(rows)} {...rest} />;
+}
+
+const MarkedMap = memo(function MarkedMap(props: RetailerMapProps): ReactNode {
+  const { catalog, rows, focus, fix, bottomInset, onFocus, onViewChange } = props;
   const { columns } = catalog;
   const styles = useStyles();
   const wording = useWording();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,8 @@ import type { ScreenProps } from './Screen.types';
 export function Screen({ banner, footer, children, ...masthead }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The tap that opens a screen draws only its frame; the content follows between frames.
+  const isOpen = useDeferredValue(true, false);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Masthead {...masthead} />
@@ -20,7 +22,7 @@ export function Screen({ banner, footer, children, ...masthead }: ScreenProps): 
         {banner}
       </ScrollView>
       <View role="main" style={[styles.content, !masthead.isTab && { marginBottom: bottom }]}>
-        {children}
+        {isOpen && children}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

@@ -1,0 +1,1 @@
+export { KeysInDraw } from './KeysInDraw';
