@@ -8,7 +8,7 @@ import { Refusal } from '@sorte-perto/server/Refusal';
 import { EXPO_CLI, expoOptions } from './expoCli';
 import { fail } from './fail';
 
-export const APP_PORT = Number(process.env.APP_PORT || 8081);
+const APP_PORT = Number(process.env.APP_PORT || 8081);
 export const APP_ORIGINS = ['localhost', '127.0.0.1'].map((host) => `http://${host}:${APP_PORT}`);
 
 /** Expo would offer another port, in a prompt that nobody sees. */

@@ -53,7 +53,9 @@ async function start(): Promise<void> {
   });
 
   if (settings.RETAILERS_SOURCE)
-    console.log(`retailers: ${(await runRetailerJob(server)).summary}`);
+    console.log(
+      `retailers: ${(await runRetailerJob(server, { allowRemovals: !usesRealData })).summary}`,
+    );
   else console.log('RETAILERS_SOURCE is not set, so there are no retailers.');
   if (environment.RESULTS_URL) await loadResults(server).then(() => startWorker(server));
   else console.log('RESULTS_URL is not set, so there are no results.');

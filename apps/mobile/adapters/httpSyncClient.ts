@@ -13,7 +13,7 @@ const DRAWS_PER_PAGE = 100;
 const headersSchema = z.object({
   [DATASET_HEADER]: z.string(),
   [TOTAL_COUNT_HEADER]: z.coerce.number(),
-  date: z.coerce.date().default(() => new Date()),
+  date: z.coerce.date(),
   link: z.string().optional(),
 });
 

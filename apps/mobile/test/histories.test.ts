@@ -35,6 +35,8 @@ afterAll(() => (globalThis.Date = RealDate));
 /** A phone behind an unreliable link to the real API, which it reads in pages of two. */
 async function startWorld() {
   const { db } = database;
+  // The other 307 would only make each of several thousand replies longer.
+  await db.execute(sql`delete from municipalities where code <> '1106'`);
   const server = await startTestApi(database, { RATE_LIMIT_PER_MINUTE: '1000000' });
   const link = await startFakeServer(relayInPairs(server.url));
   afterThisTest(link.close);

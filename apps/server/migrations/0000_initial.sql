@@ -20,6 +20,12 @@ CREATE TABLE "draws" (
 	CONSTRAINT "draws_game_number" UNIQUE("game","draw_number")
 );
 --> statement-breakpoint
+CREATE TABLE "feed_draws" (
+	"game" text PRIMARY KEY NOT NULL,
+	"draw_number" text NOT NULL,
+	"first_seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "districts" (
 	"code" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL
@@ -31,10 +37,31 @@ CREATE TABLE "municipalities" (
 	"name" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "job_runs_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"job" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone NOT NULL,
+	"ok" boolean NOT NULL,
+	"summary" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "worker_heartbeat" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"beat_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_messages" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"draw_id" text NOT NULL,
 	CONSTRAINT "push_messages_one_a_draw" UNIQUE("draw_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_subscriptions" (
+	"key" text PRIMARY KEY NOT NULL,
+	"tags" jsonb NOT NULL,
+	"acknowledged_up_to" integer DEFAULT 0 NOT NULL,
+	"last_seen_on" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "retailers" (
@@ -59,4 +86,5 @@ ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_draw_id_draws_id_fk" F
 ALTER TABLE "retailers" ADD CONSTRAINT "retailers_municipality_code_municipalities_code_fk" FOREIGN KEY ("municipality_code") REFERENCES "public"."municipalities"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retailers" ADD CONSTRAINT "retailers_district_code_districts_code_fk" FOREIGN KEY ("district_code") REFERENCES "public"."districts"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "draws_sync_order" ON "draws" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "job_runs_latest" ON "job_runs" USING btree ("job","id");--> statement-breakpoint
 CREATE INDEX "retailers_sync_order" ON "retailers" USING btree ("updated_at","id");

@@ -7,7 +7,7 @@ import { isFarFromPortugal } from '@/services/map/bounds';
 
 import { useRuntime } from './useRuntime';
 
-export type LocatorProblem = LocationProblem | 'notAllowed' | 'farAway';
+type LocatorProblem = LocationProblem | 'notAllowed' | 'farAway';
 
 export interface Locator {
   isBusy: boolean;

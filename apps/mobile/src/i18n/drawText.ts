@@ -74,7 +74,7 @@ export function prizeAmount(wording: Wording, prize: PrizeTier): string {
   return prize.refund ? wording.t('results.refund') : knownEuros(wording, prize.amount);
 }
 
-export function jackpotFact(wording: Wording, draw: Draw): Fact {
+function jackpotFact(wording: Wording, draw: Draw): Fact {
   const { t, ordinal } = wording;
   const { rollsOver } = GAMES[draw.game];
   return {

@@ -7,7 +7,7 @@ import { withItem } from '@/utils/lists';
 import type { PreferencesStore } from './preferences';
 
 /** "Not now" leaves a permission undecided. */
-export type PermissionState = 'undecided' | 'granted' | 'denied';
+type PermissionState = 'undecided' | 'granted' | 'denied';
 
 export interface PermissionStore {
   store: StoreApi<PermissionState>;

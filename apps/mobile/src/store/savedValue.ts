@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { decodeStored, encodeStored } from '@/services/storage/versioned';
 import { createQueue } from '@/utils/inTurn';
 
-export type SaveProblem = 'unreadable' | 'diskFull';
+type SaveProblem = 'unreadable' | 'diskFull';
 
 export interface PlayerStorage {
   storage: KeyValueStorage;

@@ -1,33 +1,18 @@
-import closeWithGrace from 'close-with-grace';
 import type { Command } from 'commander';
 
-import { endStalledConnections } from '../database/endStalledConnections';
-import { describeError } from '../describeError';
 import { runCommand, type CommandContext } from '../runCommand';
+import { runService } from '../runService';
 
-/** Longer than the worker waits for a job under way. */
-const EXIT_WAIT_MS = 15_000;
-/** Far longer than any job, which holds a connection for its lock. */
-const STALL_MS = 30 * 60_000;
-
-function work(): Promise<void> {
-  const worked = runCommand(async (context) => {
-    const { startWorker } = await import('./startWorker');
-    endStalledConnections(context.db, STALL_MS);
-    const worker = await startWorker(context);
-    const crash = await new Promise<Error | undefined>((stop) => {
-      // The worker reports unhandled rejections itself, and carries on.
-      closeWithGrace({ delay: EXIT_WAIT_MS, skip: ['unhandledRejection'] }, async ({ err }) => {
-        stop(err);
-        await worked;
-      });
-      console.log('The worker is running.');
-    });
-    if (crash) console.error(describeError(crash));
-    await worker.stop();
+const work = (): Promise<void> =>
+  runService({
+    // Far longer than any job, which holds a connection for its lock.
+    stallMs: 30 * 60_000,
+    survives: ['unhandledRejection'],
+    async start(context) {
+      const { startWorker } = await import('./startWorker');
+      return { ...(await startWorker(context)), greeting: 'The worker is running.' };
+    },
   });
-  return worked;
-}
 
 async function showStatus(context: CommandContext): Promise<void> {
   const { readStatus } = await import('./readStatus');

@@ -2,7 +2,7 @@ import type { GameId } from '@sorte-perto/domain/games';
 
 import type { NeedsPermission } from '../Permission';
 
-export type ChannelId = GameId | 'reminders';
+type ChannelId = GameId | 'reminders';
 
 export interface SystemAlert {
   /** An alert replaces an earlier one with its id. */

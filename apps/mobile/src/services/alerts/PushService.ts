@@ -1,6 +1,6 @@
 import type { Draw } from '@sorte-perto/domain/draw';
 
-export type PushNotification =
+type PushNotification =
   /** New draws of subscribed games. They come again unless the handler resolves. */
   | { kind: 'published'; draws: Draw[] }
   /** Draws may have changed on the server. */

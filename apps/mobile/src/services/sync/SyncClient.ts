@@ -1,7 +1,7 @@
 import type { Draw } from '@sorte-perto/domain/draw';
 import type { RetailerPage } from '@sorte-perto/domain/sync';
 
-export type PageRequest = { since: string | null } | { next: string };
+type PageRequest = { since: string | null } | { next: string };
 
 export interface Page<Body> {
   body: Body;
