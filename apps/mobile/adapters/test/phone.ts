@@ -1,3 +1,5 @@
+import { harshStorage } from '../../test/harshStorage';
+
 import { expoModules } from './expoModules';
 
 const justInstalled = () => ({
@@ -14,7 +16,6 @@ const justInstalled = () => ({
   launchUrl: null,
   tasks: new Map(),
   browsed: [],
-  storage: new Map(),
   isConnected: true,
 });
 
@@ -42,14 +43,9 @@ core.requireNativeModule = (name) => {
 };
 jest.doMock('expo-modules-core', () => core);
 
-jest.doMock('@react-native-async-storage/async-storage', () => ({
-  getItem: async (key) => phone.storage.get(key) ?? null,
-  setItem: async (key, text) => void phone.storage.set(key, text),
-  getAllKeys: async () => [...phone.storage.keys()],
-  multiGet: async (keys) => keys.map((key) => [key, phone.storage.get(key) ?? null]),
-  multiSet: async (pairs) => pairs.forEach(([key, text]) => phone.storage.set(key, text)),
-  multiRemove: async (keys) => keys.forEach((key) => phone.storage.delete(key)),
-}));
+const disk = new Map();
+beforeEach(() => disk.clear());
+jest.doMock('@react-native-async-storage/async-storage', () => harshStorage(disk));
 
 jest.doMock('@react-native-community/netinfo', () => {
   const { RNCNetInfo } = jest.requireActual('react-native').NativeModules;

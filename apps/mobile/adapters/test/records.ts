@@ -1,21 +1,14 @@
 import { addDays, lisbonDay } from '@sorte-perto/domain/days';
 
-export const CAFE = {
-  id: 'cafe',
+import { shop } from '../../test/samples';
+
+export const CAFE = shop('cafe', {
   name: 'Café (Zé) & Cª',
   address: 'Largo da Igreja, 4',
   postcode: '1100-148',
-  locality: 'Lisboa',
-  municipalityCode: '1106',
-  districtCode: '11',
   lat: 38.7139,
   lng: -9.1394,
-  precision: 'exact',
-  phone: '+351213456789',
-  games: [],
-  active: true,
-  updatedAt: '2026-01-05T10:00:00.000Z',
-};
+});
 
 export const AREAS = {
   districts: [{ code: '11', name: 'Lisboa', retailerCount: 1 }],
