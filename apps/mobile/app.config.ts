@@ -69,7 +69,7 @@ const config: ExpoConfig = {
     './plugins/withoutUnusedCapabilities.ts',
     './plugins/withLinkQueries.ts',
     './plugins/withStorageSize.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-location',
     'expo-background-task',
     ['expo-localization', { supportsRTL: false }],
