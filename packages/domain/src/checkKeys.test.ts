@@ -29,6 +29,16 @@ test('a code is checked against every draw from its purchase to its monthly one'
   expect(states(code, draws, '2026-05-20')).toEqual(['2026-05-29 notDrawn', '2026-05-12 won']);
 });
 
+test('a gap in the numbering shows that a code may have missed an extra draw', () => {
+  const code = key('JHG04555', { game: 'milhao', from: '2026-04-25', until: '2026-05-29' });
+  const misses = (drawNumber) => {
+    const april = draw({ game: 'milhao', drawNumber: '004/2026', drawDate: '2026-04-24' });
+    const may = draw({ game: 'milhao', drawNumber, drawDate: '2026-05-29' });
+    return checkKeys([code], [may, april], new Date('2026-06-01'))[0].missesExtraDraw;
+  };
+  expect([misses('005/2026'), misses('006/2026')]).toEqual([false, true]);
+});
+
 describe('amounts', () => {
   const totalOf = (saved, fields) => outcomesInDraw([saved], draw(fields))[0].total;
   const multiple = key('01 02 04 11 23 37 + 03 09');

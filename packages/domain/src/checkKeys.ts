@@ -1,7 +1,7 @@
 import { createTierCounter } from './bets';
 import { weekdayOf, type Day } from './days';
 import type { Draw } from './draw';
-import { drawSlots, type DrawSlot } from './drawSlots';
+import { drawSlots, lacksExtraDraw, type DrawSlot } from './drawSlots';
 import { comparePlain } from './fold';
 import { GAMES, type GameId } from './games';
 import { lastClaimDay } from './payout';
@@ -29,6 +29,8 @@ export interface KeyReport {
   key: SavedKey;
   /** Newest first, from the key's next draw back. */
   outcomes: Outcome[];
+  /** It may have taken part in a draw whose very date is unknown. */
+  missesExtraDraw: boolean;
 }
 
 function takesPart(game: GameId, { from, until, weekdays }: Play, slot: DrawSlot): boolean {
@@ -55,10 +57,14 @@ function checkKey(key: SavedKey, slots: DrawSlot[]): Outcome[] {
 export function checkKeys(keys: SavedKey[], draws: readonly Draw[], now: Date): KeyReport[] {
   const slotsByGame: Partial<Record<GameId, DrawSlot[]>> = {};
   return keys.map((key) => {
-    const all = checkKey(key, (slotsByGame[key.game] ??= drawSlots(key.game, draws, now)));
+    const slots = (slotsByGame[key.game] ??= drawSlots(key.game, draws, now));
+    const all = checkKey(key, slots);
     let next = 0;
     while (all[next]?.state === 'notDrawn' && all[next + 1]?.state === 'notDrawn') next++;
-    return { key, outcomes: all.slice(next) };
+    const { from, until } = key.play;
+    const hasExtraDraws = GAMES[key.game].calendar.kind === 'monthly';
+    const missesExtraDraw = hasExtraDraws && lacksExtraDraw(slots, from, until ?? from);
+    return { key, outcomes: all.slice(next), missesExtraDraw };
   });
 }
 

@@ -48,3 +48,13 @@ export function firstOpenDay(game: GameId, draws: readonly Draw[], now: Date): D
   const lastClosed = lastClosedDay(now);
   return addDays(newestStored > lastClosed ? newestStored : lastClosed, 1);
 }
+
+/** No calendar has an extra draw, so only a gap in the numbering shows that one is missing. */
+export function lacksExtraDraw(slots: DrawSlot[], from: Day, until: Day): boolean {
+  return slots.some(({ draw: later }, index) => {
+    const earlier = slots[index + 1]?.draw;
+    if (!later || !earlier || later.drawDate <= from || earlier.drawDate >= until) return false;
+    const isSameYear = later.drawNumber.endsWith(earlier.drawNumber.slice(-4));
+    return parseInt(later.drawNumber, 10) > (isSameYear ? parseInt(earlier.drawNumber, 10) : 0) + 1;
+  });
+}

@@ -15,12 +15,14 @@ import { KeyFigure } from '../KeyFigure';
 import { OutcomeLine } from '../OutcomeLine';
 
 /** A key with its last draw, its next one, and any results that are missing before them. */
-export function SavedKeyCard({ report: { key, outcomes } }: { report: KeyReport }): ReactNode {
+export function SavedKeyCard({ report }: { report: KeyReport }): ReactNode {
+  const { key, outcomes, missesExtraDraw } = report;
   const wording = useWording();
   const last = outcomes.find(({ state }) => state !== 'notDrawn');
   const next = outcomes.find(({ state }) => state === 'notDrawn');
   const shown = [last, next].filter((outcome) => outcome !== undefined);
-  const count = outcomes.filter((each) => each !== last && each.state === 'notDownloaded').length;
+  const gaps = outcomes.filter((each) => each !== last && each.state === 'notDownloaded');
+  const count = gaps.length + Number(missesExtraDraw);
   const missing = count > 0 && wording.t('keys.missingResults', { count });
   const name = keyName(wording, key);
   const terms = keyTerms(wording, key);
