@@ -117,13 +117,23 @@ describe('reminders', () => {
     expect(scheduled()).toEqual([]);
   });
 
+  test('that the system is late with are neither dropped nor scheduled twice', async () => {
+    const late = { id: 'late', title: '', body: '', channel: 'reminders', at: new Date('2001') };
+    jest.useFakeTimers({ now: new Date('2000') });
+    await phoneNotifier.schedule([late]);
+    jest.useRealTimers();
+
+    await phoneNotifier.schedule([late, { ...late, id: 'fired' }]);
+    expect(scheduled()).toHaveLength(1);
+  });
+
   test('are scheduled anew only where they changed', async () => {
     const reminder = (id, title) => ({
       id,
       title,
       body: '',
       channel: 'reminders',
-      at: new Date(1),
+      at: new Date('2999'),
     });
     await phoneNotifier.schedule([reminder('a', 'Kept'), reminder('b', 'Old'), reminder('c', '')]);
     const [kept] = scheduled();

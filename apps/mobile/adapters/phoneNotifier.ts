@@ -54,6 +54,7 @@ export const phoneNotifier: Notifier = {
       await Notifications.cancelScheduledNotificationAsync(identifier);
     }
     for (const [identifier, reminder] of missing) {
+      if (reminder.at <= new Date()) continue;
       await Notifications.scheduleNotificationAsync({
         identifier,
         content: contentOf(reminder),

@@ -67,6 +67,7 @@ export function PlayerDot({ map, position }: { map: Map; position: Point }): Rea
   useEffect(() => {
     const dot = circleMarker(position, {
       radius: 8,
+      pane: 'tooltipPane',
       fillColor,
       fillOpacity: 1,
       color,

@@ -19,8 +19,8 @@ async function show({ id, title, body, path }: SystemAlert): Promise<void> {
 }
 
 async function schedule(reminders: Reminder[]): Promise<void> {
-  scheduled = reminders;
-  localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders));
+  scheduled = reminders.filter(({ at }) => at > new Date());
+  localStorage.setItem(REMINDERS_KEY, JSON.stringify(scheduled));
 }
 
 async function readPermission(): Promise<PermissionReading> {

@@ -10,7 +10,11 @@ export function createApi() {
 
   const changes = (records, since, toBody = (changed) => changed) => {
     const changed = records.filter(({ updatedAt }) => updatedAt > (since ?? ''));
-    const headers = { [DATASET_HEADER]: 'first', [TOTAL_COUNT_HEADER]: changed.length };
+    const headers = {
+      date: new Date().toUTCString(),
+      [DATASET_HEADER]: 'first',
+      [TOTAL_COUNT_HEADER]: changed.length,
+    };
     return { data: toBody(changed), headers };
   };
   const routes = {

@@ -35,7 +35,7 @@ export function useLocator(): Locator {
   function problem(): LocatorProblem | null {
     if (state === 'dismissed') return null;
     // Follows the permission, so the banner goes when the player allows it in the system settings.
-    if (isDenied) return 'notAllowed';
+    if (isDenied && state !== 'switchedOff') return 'notAllowed';
     return state === 'idle' || state === 'busy' || state === 'notAllowed' ? null : state;
   }
 

@@ -1,6 +1,6 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { usePreference } from '@/hooks/useStored';
 import { i18n, LOCALE_TAGS } from '@/i18n/i18n';
@@ -16,6 +16,11 @@ export function PlayerChoices({ children }: PropsWithChildren): ReactNode {
   const textScale = Math.max(fontScale, TEXT_SIZE_SCALES[usePreference('textSize')]);
   const theme = useMemo(() => makeTheme(scheme, textScale), [scheme, textScale]);
   const translator = useMemo(() => i18n.cloneInstance({ lng: LOCALE_TAGS[language] }), [language]);
+
+  // For the system's bars and share sheet. Browsers have no such call.
+  useEffect(() => {
+    Appearance.setColorScheme?.(themeChoice === 'system' ? 'unspecified' : themeChoice);
+  }, [themeChoice]);
 
   return (
     <I18nextProvider i18n={translator}>

@@ -5,7 +5,7 @@ import { GAME_IDS, type GameId } from '@sorte-perto/domain/games';
 
 import { wordingFor, type Wording } from '@/i18n/wording';
 import type { Notifier, Reminder } from '@/services/alerts/Notifier';
-import { claimReminders, drawNightReminders, soonestAhead } from '@/services/alerts/reminders';
+import { claimReminders, drawNightReminders, stillWanted } from '@/services/alerts/reminders';
 import {
   changesWhoWon,
   isSameDraw,
@@ -82,7 +82,7 @@ export function createAlerts(
   const planReminders = oneAtATime(() =>
     withAlerted(() => {
       const now = new Date();
-      return notifier.schedule(soonestAhead(dueReminders(now), now));
+      return notifier.schedule(stillWanted(dueReminders(now), now));
     }),
   );
 

@@ -21,12 +21,17 @@ export function createLocation(
   const store: LocationStore['store'] = createStore<{ fix: Fix | null }>(() => ({ fix: null }));
   const permission = createPermission('location', service, preferences);
 
+  /** With location switched off for the whole phone, iOS reports every app as denied. */
+  const whyNotAllowed = async (): Promise<'switchedOff' | 'notAllowed'> =>
+    (await service.isSwitchedOn()) ? 'notAllowed' : 'switchedOff';
+
   async function refresh(): ReturnType<LocationStore['refresh']> {
     const freshFix = (): Fix | null => {
       const { fix } = store.getState();
       return fix && isFresh(fix) && permission.isGranted() ? fix : null;
     };
-    const found = freshFix() ?? (permission.isGranted() ? await locate(service) : 'notAllowed');
+    const found =
+      freshFix() ?? (permission.isGranted() ? await locate(service) : await whyNotAllowed());
     // A stale fix would give wrong distances, so a failure drops it.
     store.setState({ fix: typeof found === 'string' ? freshFix() : found });
     return found;

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { startTransition, useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { FinderSheet } from '@/components/business/FinderSheet';
+import { FinderSheet, restingHeight } from '@/components/business/FinderSheet';
 import { LocationBanner } from '@/components/business/LocationBanner';
 import { MapControls } from '@/components/business/MapControls';
 import { RetailerMap } from '@/components/business/RetailerMap';
@@ -22,9 +22,6 @@ import { useWording } from '@/hooks/useWording';
 import type { Catalog } from '@/services/catalog/Catalog';
 import { centreOf } from '@/services/map/bounds';
 
-/** Of the map's height, until the player drags the sheet up. */
-const SHEET_SHARE = 0.45;
-
 function Finder({ catalog }: { catalog: Catalog }): ReactNode {
   const { t } = useWording();
   const [query, setQuery] = useState('');
@@ -36,7 +33,7 @@ function Finder({ catalog }: { catalog: Catalog }): ReactNode {
   const view = useRef(focus);
   const rememberView = useCallback((bounds: Bounds) => void (view.current = bounds), []);
   const [{ height }, onLayout] = useSize();
-  const sheetHeight = listing ? Math.round(height * SHEET_SHARE) : 0;
+  const sheetHeight = restingHeight(listing, height);
 
   function listNearest(origin: Point | null): void {
     Keyboard.dismiss();

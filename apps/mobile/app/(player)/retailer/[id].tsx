@@ -10,6 +10,7 @@ import { RetailerSpot } from '@/components/business/RetailerSpot';
 import { NotFound } from '@/components/feedback/NotFound';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { useEndAboveKeyboard } from '@/hooks/useEndAboveKeyboard';
 import { useFavouriteEditor } from '@/hooks/useFavouriteEditor';
 import { useFix } from '@/hooks/useFix';
 import { useCatalog } from '@/hooks/useStored';
@@ -30,13 +31,14 @@ export default function RetailerScreen(): ReactNode {
   const { t } = useWording();
   const catalog = useCatalog();
   const fix = useFix();
+  const page = useEndAboveKeyboard();
   if (!catalog) return <RetailersMissing title={t('retailer.title')} />;
   const retailer = catalog.retailer(id);
   if (!retailer) return <NotFound title={t('retailer.unknown')} help={t('retailer.unknownHelp')} />;
 
   return (
     <Screen title={t('retailer.title')}>
-      <Page key={id}>
+      <Page key={id} ref={page}>
         <RetailerSpot retailer={retailer} />
         <RetailerCard catalog={catalog} retailer={retailer} fix={fix} />
         <ActionsAndNote retailer={retailer} />

@@ -23,7 +23,7 @@ export interface Notifier extends NeedsPermission {
   /** Android needs channels before it will ask for permission. */
   nameChannels: (channels: { id: ChannelId; name: string }[]) => Promise<void>;
   show: (alert: SystemAlert) => Promise<void>;
-  /** Replaces every reminder that has not fired yet. */
+  /** Replaces every reminder that has not fired yet. One that is past its time is kept, never added. */
   schedule: (reminders: Reminder[]) => Promise<void>;
   dismissAll: () => Promise<void>;
   /** Also reports the tap that started the app. Returns its own undo. */

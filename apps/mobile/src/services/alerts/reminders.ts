@@ -17,6 +17,7 @@ const CLAIM_NOTICE_DAYS = 7;
 const CLAIM_REMINDER_HOUR = 10;
 /** iOS keeps no more. The rest are scheduled as these fire. */
 const MOST_REMINDERS = 64;
+const LATEST_DELIVERY_MS = 8 * 3_600_000;
 
 /** One for each coming night with a draw of `games` that has not been alerted yet. */
 export function drawNightReminders(
@@ -59,8 +60,9 @@ export function claimReminders({ t, day }: Wording, wins: Win[]): Reminder[] {
   });
 }
 
-export const soonestAhead = (reminders: Reminder[], now: Date): Reminder[] =>
+/** The soonest, with those just due: Android may still be holding them back to save power. */
+export const stillWanted = (reminders: Reminder[], now: Date): Reminder[] =>
   reminders
-    .filter(({ at }) => at > now)
+    .filter(({ at }) => at.getTime() > now.getTime() - LATEST_DELIVERY_MS)
     .sort((a, b) => a.at.getTime() - b.at.getTime())
     .slice(0, MOST_REMINDERS);

@@ -1,1 +1,2 @@
 export { FinderSheet } from './FinderSheet';
+export { restingHeight } from './restingHeight';

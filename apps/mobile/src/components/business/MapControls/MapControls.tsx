@@ -67,6 +67,7 @@ export function MapControls(props: MapControlsProps): ReactNode {
       {room >= ROOM_FOR_SHORTCUTS && (
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           style={styles.shortcutStrip}
           contentContainerStyle={styles.shortcuts}

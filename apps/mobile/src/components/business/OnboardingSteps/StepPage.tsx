@@ -10,6 +10,7 @@ import { Page } from '@/components/layout/Page';
 import { Button, type Action } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWording } from '@/hooks/useWording';
 import { radius, space, themedStyles, useTheme } from '@/theme';
 import { range } from '@/utils/lists';
@@ -35,6 +36,7 @@ export function StepPage(props: StepPageProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useWording();
+  useAnnouncement(title);
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <Page>
@@ -44,7 +46,7 @@ export function StepPage(props: StepPageProps): ReactNode {
             {icon ? <Icon name={icon} size={56} color="primary" /> : <Logo size={76} />}
           </View>
         </LinearGradient>
-        <Text variant="title" role="heading" aria-live="polite" centred>
+        <Text variant="title" role="heading" centred>
           {title}
         </Text>
         <Filigree />

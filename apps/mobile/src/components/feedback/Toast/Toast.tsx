@@ -1,11 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWording } from '@/hooks/useWording';
 import { radius, space, themedStyles } from '@/theme';
@@ -22,10 +24,10 @@ export function Toast(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { toasts } = useRuntime();
   const { toast } = useStore(toasts.store);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(toasts.dismiss, toast.undo || toast.isError ? DECIDE_MS : GLANCE_MS);
     return () => clearTimeout(timer);
   }, [toast, toasts]);
@@ -44,6 +46,14 @@ export function Toast(): ReactNode {
             {toast.message}
           </Text>
           {toast.undo && <Button label={t('common.undo')} look="tonal" compact onPress={undo} />}
+          {toast.isError && (
+            <IconButton
+              icon="close"
+              color="inverseOnSurface"
+              label={t('common.close')}
+              onPress={toasts.dismiss}
+            />
+          )}
         </View>
       )}
     </KeyboardAvoidingView>

@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { space } from '@/theme';
 
 export const PAGE_PADDING = { paddingHorizontal: space.page, paddingVertical: space.lg };
 
+type PageProps = Pick<ScrollViewProps, 'children' | 'refreshControl'> & RefAttributes<ScrollView>;
+
 /** A scrolling column of cards. */
-export function Page(props: Pick<ScrollViewProps, 'children' | 'refreshControl'>): ReactNode {
+export function Page(props: PageProps): ReactNode {
   return (
     <ScrollView
       tabIndex={0}

@@ -17,7 +17,11 @@ export function Screen({ banner, footer, children, ...masthead }: ScreenProps): 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Masthead {...masthead} />
-      <ScrollView style={styles.banners} alwaysBounceVertical={false}>
+      <ScrollView
+        style={styles.banners}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <DataBanners />
         {banner}
       </ScrollView>

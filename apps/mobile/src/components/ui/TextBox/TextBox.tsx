@@ -11,7 +11,7 @@ export function TextBox({ label, style, ...rest }: TextInputProps & { label: str
       aria-label={label}
       allowFontScaling={false}
       keyboardAppearance={scheme}
-      placeholderTextColor={colors.onSurfaceVariant}
+      placeholderTextColor={colors.outline}
       style={[styles.box, rest.multiline && styles.lines, style]}
       {...rest}
     />
