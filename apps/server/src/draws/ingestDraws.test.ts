@@ -35,7 +35,7 @@ const onPages = (change) => (body, request) =>
 const onFeed = (change) => (body, request) => (request.subject === 'feed' ? change(body) : body);
 const askedFor = () => rig.site.requests.flatMap(({ drawNumber }) => drawNumber ?? []);
 
-test('the four games arrive as the site has them; a second run asks five times and writes nothing', async () => {
+test('the four games arrive as the site has them; a second run asks nine times and writes nothing', async () => {
   rig.site.draws = LIVE_GAMES.flatMap((game) => pastDraws(game, 3));
   expect((await rig.ingest()).ok).toBe(true);
   const stored = await rig.stored();
@@ -46,7 +46,7 @@ test('the four games arrive as the site has them; a second run asks five times a
 
   rig.site.requests = [];
   expect((await rig.ingest()).ok).toBe(true);
-  expect(rig.site.requests).toHaveLength(5);
+  expect(rig.site.requests).toHaveLength(9);
   expect(await rig.stored()).toEqual(stored);
 });
 
@@ -55,7 +55,7 @@ test('pages change nothing in the same draws imported before', async () => {
   await importDraws(rig.db, rig.site.draws);
   const imported = await rig.stored();
   expect((await rig.ingest()).games.map(({ summary }) => summary)).toEqual(
-    Array(4).fill('1 unchanged'),
+    Array(4).fill('2 unchanged'),
   );
   expect(await rig.stored()).toEqual(imported);
 });
@@ -83,7 +83,7 @@ test('R2: a draw that fails once leaves a gap that the next run fills', async ()
 
   rig.site.fault = undefined;
   expect(await ingestShown(...four)).toMatchObject({ ok: true });
-  expect(askedFor()).toEqual(['003/2024']);
+  expect(askedFor()).toEqual(['003/2024', '002/2024']);
   expect(await rig.storedNumbers()).toEqual(['004/2024', '003/2024', '002/2024', '001/2024']);
   expect((await rig.stored())[0].jackpot).toBe(four[2].nextJackpot);
 });
@@ -185,7 +185,7 @@ test('a broken prize table is stored as pending, reported and revisited', async 
 
   rig.site.fault = undefined;
   expect(await ingestShown(...three)).toMatchObject({ ok: true });
-  expect(askedFor()).toEqual(['001/2024']);
+  expect(askedFor()).toEqual(['001/2024', '002/2024']);
   expect((await rig.stored())[2].prizes).toEqual(three[0].prizes);
 });
 
@@ -194,6 +194,49 @@ test('a draw is read once more when it leaves the front page', async () => {
   await ingestShown(first);
   const { summary } = await ingestShown({ ...first, numbers: ['PTM09893'] }, second);
   expect(summary).toBe('1 added, 1 corrected');
+});
+
+test('claimable draws are rechecked one a run, so a correction to any of them arrives', async () => {
+  const lapsed = madeUpDraw('totoloto', '2023-10-04', 80);
+  const [first, ...later] = pastDraws('totoloto', 4);
+  await ingestShown(lapsed, first, ...later);
+
+  const corrected = { ...first, numbers: EXAMPLE_DRAW.numbers };
+  const runs = [];
+  while (runs.length < 4) {
+    const { summary } = await ingestShown(lapsed, corrected, ...later);
+    runs.push([...askedFor(), summary]);
+  }
+  expect(runs).toEqual([
+    ['003/2024', '2 unchanged'],
+    ['002/2024', '2 unchanged'],
+    ['001/2024', '1 corrected, 1 unchanged'],
+    ['003/2024', '2 unchanged'],
+  ]);
+});
+
+test('a recheck that fails is mentioned, and does not fail the run', async () => {
+  const two = pastDraws('totoloto', 2);
+  await ingestShown(...two);
+  rig.site.fault = (body, { drawNumber }) => (drawNumber ? 403 : body);
+  expect(await ingestShown(...two)).toMatchObject({
+    ok: true,
+    summary: expect.stringMatching(/recheck of 001\/2024: .* status 403/),
+  });
+});
+
+test('past draws on a slow site are left for the next run', async () => {
+  const four = pastDraws('totoloto', 4);
+  const clock = jest.spyOn(Date, 'now');
+  rig.site.fault = (body, { drawNumber }) => {
+    if (drawNumber) clock.mockReturnValue(Date.now() + 3 * 60_000);
+    return body;
+  };
+  const { ok, summary } = await ingestShown(...four).finally(() => clock.mockRestore());
+  expect([ok, summary]).toEqual([false, expect.stringContaining('002/2024 and older: left for')]);
+
+  rig.site.fault = undefined;
+  expect(await ingestShown(...four)).toMatchObject({ ok: true, summary: '2 added, 2 unchanged' });
 });
 
 test('Joker has no page to ingest', async () => {

@@ -1,33 +1,20 @@
 import type { Database } from '../database/connect';
-import type { RunOutcome } from '../jobs/recordRun';
+import { countRunsSince, type RunOutcome } from '../jobs/recordRun';
 import { Refusal } from '../Refusal';
 
-import { highestNumberFirst } from './drawNumber';
 import type { FeedItem } from './operator/readFeed';
-import type { ListedDraw, ResultPage } from './operator/readResultPage';
+import type { ResultPage } from './operator/readResultPage';
 import type { Source } from './operator/sources';
 import type { Operator } from './operator/visitOperator';
+import { planPastDraws } from './planPastDraws';
 import { publishDraws } from './publishing/publishDraws';
 import { addToTally, describeTally, emptyTally } from './publishing/tally';
-import { listStored, type StoredDraw } from './standing';
+import { drawJobName, listStored } from './standing';
 import type { ValidDraw } from './validation/validateDraw';
 import { keysDisagree, keyText } from './validation/validateKey';
 
-/** The page lists 30. Should it ever list thousands, they are fetched over many runs. */
-const MOST_PAST_DRAWS = 120;
-
-/** The listed draws that are worth a request, newest first. */
-function pastDrawsToRead(newestPage: ResultPage, stored: StoredDraw[]): ListedDraw[] {
-  const settled = new Set(stored.filter((draw) => draw.hasPrizes).map((draw) => draw.drawNumber));
-  const past = newestPage.listed
-    .filter(({ drawNumber }) => drawNumber !== newestPage.drawNumber)
-    .sort((a, b) => highestNumberFirst(a.drawNumber, b.drawNumber));
-  // A draw that has just left the front page is read once more, for a late correction.
-  const isNewestNew = !stored.some(({ drawNumber }) => drawNumber === newestPage.drawNumber);
-  return past
-    .filter(({ drawNumber }, index) => !settled.has(drawNumber) || (isNewestNew && index === 0))
-    .slice(0, MOST_PAST_DRAWS);
-}
+/** Thirty pages that hang would keep the next game's newest draw waiting for ten minutes. */
+const PAST_DRAWS_MS = 2 * 60_000;
 
 function requireFeedToAgree(draw: ValidDraw, feed: FeedItem[]): void {
   const item = feed.find(
@@ -48,26 +35,43 @@ export async function ingestGame(
   feed: FeedItem[],
 ): Promise<RunOutcome> {
   const tally = emptyTally();
-  const problems: string[] = [];
 
-  async function take(drawNumber: string, page: ResultPage | Promise<ResultPage>): Promise<void> {
+  /** Returns what went wrong, if anything. */
+  async function take(name: string, page: ResultPage | Promise<ResultPage>): Promise<string[]> {
     try {
       const { draw, prizeProblem } = (await page).readDraw(new Date());
       requireFeedToAgree(draw, feed);
       addToTally(tally, await publishDraws(db, [draw], new Date()));
-      if (prizeProblem) problems.push(`${drawNumber}: prizes not read, because ${prizeProblem}`);
+      return prizeProblem ? [`${name}: prizes not read, because ${prizeProblem}`] : [];
     } catch (error) {
       // Anything else is the database failing, and then more requests would be in vain.
       if (!(error instanceof Refusal)) throw error;
-      problems.push(`${drawNumber}: ${error.message}`);
+      return [`${name}: ${error.message}`];
     }
   }
 
-  const stored = await listStored(db, source.game);
   const newestPage = await operator.newestPage(source);
-  await take(newestPage.drawNumber, newestPage);
-  for (const listed of pastDrawsToRead(newestPage, stored)) {
-    await take(listed.drawNumber, operator.listedPage(source, listed));
+  const problems = await take(newestPage.drawNumber, newestPage);
+
+  // Counted from the newest draw, so that the one it pushed off the front page goes first.
+  const stored = await listStored(db, source.game);
+  const since = stored[0]?.publishedAt ?? new Date();
+  const turn = await countRunsSince(db, drawJobName(source.game), since);
+  const { wanted, recheck } = planPastDraws(newestPage, stored, turn);
+
+  const deadline = Date.now() + PAST_DRAWS_MS;
+  for (const listed of wanted) {
+    if (Date.now() > deadline) {
+      problems.push(`${listed.drawNumber} and older: left for the next run, as the site is slow`);
+      break;
+    }
+    problems.push(...(await take(listed.drawNumber, operator.listedPage(source, listed))));
   }
-  return { ok: problems.length === 0, summary: [describeTally(tally), ...problems].join('\n') };
+
+  // Players lack nothing when this fails, so it does not fail the run.
+  const notes = recheck
+    ? await take(`recheck of ${recheck.drawNumber}`, operator.listedPage(source, recheck))
+    : [];
+  const summary = [describeTally(tally), ...problems, ...notes].join('\n');
+  return { ok: problems.length === 0, summary };
 }

@@ -15,6 +15,7 @@ export const drawJobName = (game: GameId): string => `draws:${game}`;
 export interface StoredDraw {
   drawNumber: string;
   drawDate: Day;
+  publishedAt: Date;
   hasPrizes: boolean;
 }
 
@@ -29,10 +30,11 @@ export interface Standing {
   awaited?: FeedDraw;
 }
 
+/** Newest first. */
 export async function listStored(db: Database, game: GameId): Promise<StoredDraw[]> {
-  const { drawNumber, drawDate, prizes } = draws;
+  const { drawNumber, drawDate, publishedAt, prizes } = draws;
   const stored = await db
-    .select({ drawNumber, drawDate, hasPrizes: sql<boolean>`${prizes} <> '[]'` })
+    .select({ drawNumber, drawDate, publishedAt, hasPrizes: sql<boolean>`${prizes} <> '[]'` })
     .from(draws)
     .where(eq(draws.game, game));
   return stored.sort(newestFirst);

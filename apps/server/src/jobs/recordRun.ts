@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt } from 'drizzle-orm';
 
 import type { Database } from '../database/connect';
 import { describeError } from '../describeError';
@@ -39,6 +39,9 @@ export async function recordRun<Outcome extends RunOutcome>(
   await record(outcome);
   return outcome;
 }
+
+export const countRunsSince = (db: Database, job: string, since: Date): Promise<number> =>
+  db.$count(jobRuns, and(eq(jobRuns.job, job), gt(jobRuns.startedAt, since)));
 
 export async function lastRun(db: Database, job: string): Promise<JobRun | undefined> {
   const [run] = await db
