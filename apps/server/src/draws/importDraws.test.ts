@@ -181,6 +181,17 @@ describe('jackpots', () => {
     expect(await jackpots()).toEqual([32e6, 17e6, null]);
   });
 
+  test('a forecast lapses when the jackpot turns out to be won, but not one made after', async () => {
+    const won = { ...dated('035/2024', '2024-04-30'), prizes: [tier('5+2', 1, 80e6)] };
+    await load(dated('035/2024', '2024-04-30', 95e6), dated('036/2024', '2024-05-03'));
+    await load(won);
+    expect(await jackpots()).toEqual([null, 80e6]);
+
+    await load({ ...won, nextJackpot: 17e6 });
+    await load(won);
+    expect(await jackpots()).toEqual([17e6, 80e6]);
+  });
+
   test('a jackpot that the file states outranks the forecast', async () => {
     await load(EXAMPLE_DRAW);
     await load(dated('035/2024', '2024-04-30', 30e6));

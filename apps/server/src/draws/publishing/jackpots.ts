@@ -8,7 +8,8 @@ import type { DrawRow } from '../tables';
 
 export type DrawsByName = ReadonlyMap<string, DrawRow>;
 
-function firstPrizePaid({ game, prizes: [best] }: DrawRow): number | null {
+export function firstPrizePaid({ game, prizes }: Pick<DrawRow, 'game' | 'prizes'>): number | null {
+  const [best] = prizes;
   if (!best?.winners || best.tier !== GAMES[game].tiers[0]?.id) return null;
   return Math.round(best.winners * best.amount * 100) / 100;
 }

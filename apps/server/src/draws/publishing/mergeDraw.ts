@@ -5,6 +5,8 @@ import type { ValidDraw } from '../validation/validateDraw';
 import { keysDisagree } from '../validation/validateKey';
 import { inTierOrder } from '../validation/validatePrizes';
 
+import { firstPrizePaid } from './jackpots';
+
 function mergePrizes(stored: DrawRow, incoming: PrizeTier[]): PrizeTier[] {
   const byTier = new Map(stored.prizes.map((prize) => [prize.tier, prize]));
   for (const prize of incoming) {
@@ -15,6 +17,10 @@ function mergePrizes(stored: DrawRow, incoming: PrizeTier[]): PrizeTier[] {
   return inTierOrder(stored.game, [...byTier.values()]);
 }
 
+/** A forecast made while the jackpot seemed unwon counts on a rollover that will not happen. */
+const standingForecast = (stored: DrawRow, incoming: ValidDraw): number | null =>
+  firstPrizePaid(incoming) && !firstPrizePaid(stored) ? null : stored.nextJackpot;
+
 /** What `incoming` says replaces what is stored. What it leaves out is kept. */
 export function mergeDraw(stored: DrawRow, incoming: ValidDraw, now: Date): DrawRow {
   return {
@@ -22,7 +28,7 @@ export function mergeDraw(stored: DrawRow, incoming: ValidDraw, now: Date): Draw
     drawDate: incoming.drawDate,
     numbers: incoming.numbers,
     extras: incoming.extras.length > 0 ? incoming.extras : stored.extras,
-    nextJackpot: incoming.nextJackpot ?? stored.nextJackpot,
+    nextJackpot: incoming.nextJackpot ?? standingForecast(stored, incoming),
     prizes: mergePrizes(stored, incoming.prizes),
     matches: incoming.matches.length >= stored.matches.length ? incoming.matches : stored.matches,
     correctedAt: keysDisagree(stored, incoming) ? now : stored.correctedAt,
