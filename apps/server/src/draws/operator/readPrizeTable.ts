@@ -52,7 +52,10 @@ export function readPrizeTable(source: Source, page: Page, key: DrawnKey): Prize
     .map(({ id }) => id)
     .filter((id) => !found.has(id) && !lacksItsResult(id));
   if (missing.length > 0) throw new Refusal(`the prize table lacks ${missing.join(', ')}`);
-  return prizes;
+
+  // Only a football contest can end with no winner at all. Elsewhere the zeros are yet to be filled.
+  const isBlank = prizes.every(({ winners }) => winners === 0);
+  return isBlank && GAMES[source.game].key.kind !== 'signs' ? [] : prizes;
 }
 
 /** The next draw's first prize. A page whose jackpot was won may not give it. */

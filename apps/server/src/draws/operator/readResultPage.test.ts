@@ -52,6 +52,13 @@ describe.each(LIVE_GAMES)('%s', (game) => {
     expect(draw).toEqual({ ...whole.draw, nextJackpot: null });
   });
 
+  test('a table with no winner at all is not yet published, except in Totobola', () => {
+    const zeros = { winners: 0, winnersPortugal: game === 'euromillions' ? 0 : undefined };
+    const prizes = sample(game).prizes.map((prize) => ({ ...prize, ...zeros }));
+    const { draw, prizeProblem } = read(game, resultPage({ ...sample(game), prizes }, []));
+    expect([draw.prizes.length, prizeProblem]).toEqual([game === 'totobola' ? 4 : 0, undefined]);
+  });
+
   test('a cut never shortens a ball, an amount, the forecast or the table', () => {
     const pending = { ...whole.draw, prizes: [], nextJackpot: null };
     // After every figure, sign and row.
