@@ -104,6 +104,11 @@ describe('validation', () => {
     expect([stored.numbers.join(), stored.extras.join()]).toEqual([numbers, extras]);
   });
 
+  test('a Totobola contest with a cancelled match can be imported', async () => {
+    const numbers = [...'1221*122X12X1'];
+    expect(await storedAfter(totobola({ numbers }))).toMatchObject({ numbers, extras: ['2'] });
+  });
+
   test.each([[[...'0012345']], [['0012345']]])('R6: Joker %j keeps its zeros', async (numbers) => {
     expect((await storedAfter(joker({ numbers }))).numbers).toEqual([...'0012345']);
   });
@@ -112,6 +117,7 @@ describe('validation', () => {
     [draw, ['7.º Prémio', '3 + 2', '5 Números + 1 Estrela', '1st'], ['5+2', '5+1', '3+2', '4+0']],
     [totoloto, ['Nº da Sorte', '5+0', '5 + lucky', '3º premio'], ['5+1', '5', '4', 'lucky']],
     [totobola, ['1.º Prémio', 'Super 14', '3'], ['super14', '1', '3']],
+    [totobola, ['11 Acertos', '13', '14 Resultados certos'], ['super14', '1', '3']],
     [joker, ['Terminação', '1.º Prémio'], ['1', 'Terminação']],
   ])('tier labels %# are stored as ids, best first', async (make, labels, ids) => {
     const { prizes } = await storedAfter(make({ prizes: labels.map((label) => tier(label)) }));

@@ -156,6 +156,11 @@ describe('Totobola', () => {
     expect(readRows(thirteen())).toMatchObject({ numbers: SIGNS, extras: [], matches });
   });
 
+  test('a rank that does not fit its number of results is reported', () => {
+    const page = pageOf('totobola').replace('12 Resultados', '13 Resultados');
+    expect(read('totobola', page).prizeProblem).toContain('unclear which tier');
+  });
+
   test('a Super 14 that has a prize and no result is reported', () => {
     const page = pageOf('totobola').replace(/(Super 14 .*<li>)[1X2]/, '$1Anulado');
     expect(read('totobola', page).prizeProblem).toBe('Super 14 has a prize but no result');

@@ -12,6 +12,9 @@ const LUCKY_NUMBER = /(?<=^|\+)1?(?:(?:n\D{0,3}(?:mero)?da)?sorte|lucky(?:number
 /** `5+2`, `5 Números + 2 Estrelas`, `4 Números`. A bare `4` could as well be a rank. */
 const HITS = /^(\d)(?=\D)(?:n\D{0,3}meros?|acertos?)?(?:\+(\d)(?:estrelas?)?)?$/;
 const SUPER_14 = /super14/;
+/** `13`, `12 Resultados certos`, `11 Acertos` */
+const RESULTS = /^(1[1-4])(?:acertos|resultados(?:certos)?)?$/;
+const MOST_RESULTS = 14;
 /** `Prémio`, `M1lhão` */
 const ONLY_PRIZE = /^pr\D{0,3}mio$|m[1i]lh\D{0,3}o$/;
 
@@ -35,12 +38,15 @@ function tierByHits(tiers: readonly Tier[], label: string): string | undefined {
  * back, for validation to refuse by name. Any other text gives `undefined`.
  */
 export function spelledTier(game: GameId, label: string): string | undefined {
-  const { tiers } = GAMES[game];
+  const { tiers, key } = GAMES[game];
   if (tiers.some(({ id }) => id === label)) return label;
 
   const spelling = compact(label);
   if (SUPER_14.test(spelling)) return tiers.find(({ id }) => id === SUPER_14_TIER)?.id ?? label;
   if (tiers.length === 1 && ONLY_PRIZE.test(spelling)) return tiers[0]?.id;
+
+  const [, results] = RESULTS.exec(spelling) ?? [];
+  if (results && key.kind === 'signs') return tiers[MOST_RESULTS - Number(results)]?.id;
 
   const [, rank] = RANK.exec(spelling) ?? [];
   if (!rank) return tierByHits(tiers, label);
