@@ -62,10 +62,11 @@ export async function readStanding(db: Database, game: GameId): Promise<Standing
   const [newest] = stored;
   const [named] = await db.select().from(feedDraws).where(eq(feedDraws.game, game));
   const isAhead = named && (!newest || highestNumberFirst(named.drawNumber, newest.drawNumber) < 0);
+  const isStored = stored.some(({ drawNumber }) => drawNumber === named?.drawNumber);
   return {
     game,
     newest,
     withoutPrizes: stored.filter(({ hasPrizes }) => !hasPrizes),
-    awaited: isAhead ? named : undefined,
+    awaited: isAhead && !isStored ? named : undefined,
   };
 }

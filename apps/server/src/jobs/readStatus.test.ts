@@ -49,6 +49,13 @@ test('Totobola is overdue only when the feed names a newer contest', async () =>
   expect((await trouble()).totobola).toContain('OVERDUE: 42/2026, which the feed names');
 });
 
+test('a stored draw is not awaited after a test draw with a lower number', async () => {
+  await rig.ingest('milhao');
+  const testDraw = { ...madeUpDraw('totoloto', '2026-10-16', 1), drawNumber: '036/2024' };
+  await importDraws(rig.db, [testDraw], FRIDAY_NOON);
+  expect(await trouble()).toEqual({});
+});
+
 test('pending prizes are overdue after three days, except for Joker', async () => {
   const pending = (game) => ({ ...madeUpDraw(game, '2026-10-16', 10), prizes: [] });
   await importDraws(rig.db, [pending('milhao'), pending('joker')], FRIDAY_NOON);
