@@ -41,7 +41,7 @@ test.describe('with location denied', () => {
   }) => {
     await stock(server, [shop('a')]);
     await phone.open();
-    await expect(phone.text('Without access to your location')).toBeVisible();
+    await expect(phone.text('no access to your location')).toBeVisible();
     await phone.tap('Nearest to here');
     await expect(phone.listed).toHaveCount(1);
     await phone.tap('Open settings');

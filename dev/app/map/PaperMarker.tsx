@@ -63,18 +63,19 @@ export function PaperMarker({ map, marker, label, handlers }: PaperMarkerProps):
 }
 
 export function PlayerDot({ map, position }: { map: Map; position: Point }): ReactNode {
-  const { playerDot: fillColor, onBrand: color } = useTheme().colors;
+  const { playerDot: color } = useTheme().colors;
   useEffect(() => {
     const dot = circleMarker(position, {
       radius: 8,
-      pane: 'tooltipPane',
-      fillColor,
+      // The halo shows around a cluster that stands on the dot.
+      weight: 52,
+      opacity: 0.2,
       fillOpacity: 1,
       color,
       interactive: false,
     });
     dot.addTo(map);
     return () => void dot.remove();
-  }, [map, position, fillColor, color]);
+  }, [map, position, color]);
   return null;
 }

@@ -21,6 +21,7 @@ import { useSize } from '@/hooks/useSize';
 import { useWording } from '@/hooks/useWording';
 import type { Catalog } from '@/services/catalog/Catalog';
 import { centreOf } from '@/services/map/bounds';
+import { useTheme } from '@/theme';
 
 function Finder({ catalog }: { catalog: Catalog }): ReactNode {
   const { t } = useWording();
@@ -33,7 +34,7 @@ function Finder({ catalog }: { catalog: Catalog }): ReactNode {
   const view = useRef(focus);
   const rememberView = useCallback((bounds: Bounds) => void (view.current = bounds), []);
   const [{ height }, onLayout] = useSize();
-  const sheetHeight = restingHeight(listing, height);
+  const sheetHeight = restingHeight(listing, height, useTheme().textScale);
 
   function listNearest(origin: Point | null): void {
     Keyboard.dismiss();

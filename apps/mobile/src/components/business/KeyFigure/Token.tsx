@@ -76,9 +76,9 @@ const useStyles = themedStyles(({ colors, textScale }) => {
     borderRadius,
   });
   return {
-    ball: box(37, 37, radius.round),
-    lucky: box(37, 37, radius.round),
-    star: box(44, 44, 0),
+    ball: box(35, 35, radius.round),
+    lucky: box(35, 35, radius.round),
+    star: box(43, 43, 0),
     digit: box(31, 42, radius.control),
     sign: { ...box(17, 32, space.xs), flexGrow: textScale > 1 ? 0 : 1 },
     stub: {

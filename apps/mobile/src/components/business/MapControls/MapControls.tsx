@@ -58,9 +58,9 @@ export function MapControls(props: MapControlsProps): ReactNode {
   const { t } = useWording();
   const hasMap = useRuntime().services.MapSurface !== null;
   const { textScale } = useTheme();
-  // Above an open sheet on a small screen they would hide the little map that is left.
-  const room = finder.listing ? height / textScale : Infinity;
-  if (room < ROOM_FOR_BUTTONS) return null;
+  // Between a banner and an open sheet they would hide the little map that is left.
+  const room = height / textScale;
+  if (finder.listing && room < ROOM_FOR_BUTTONS) return null;
 
   return (
     <View style={[styles.layer, { height }]}>

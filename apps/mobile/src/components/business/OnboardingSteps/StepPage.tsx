@@ -73,9 +73,10 @@ export function StepPage(props: StepPageProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isTextLarge }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   picture: {
+    display: isTextLarge ? 'none' : 'flex',
     flexGrow: 1,
     minHeight: 132,
     maxHeight: 300,

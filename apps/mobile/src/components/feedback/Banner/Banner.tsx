@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
-import { space, themedStyles } from '@/theme';
+import { space, themedStyles, useTheme } from '@/theme';
 
 const INK = 'onWarningContainer';
 
@@ -22,10 +22,11 @@ interface BannerProps {
 export function Banner({ icon, text, actions, onDismiss }: BannerProps): ReactNode {
   const styles = useStyles();
   const { t } = useWording();
+  const { isTextLarge } = useTheme();
   return (
     <View role="alert" style={styles.banner}>
       <View style={styles.line}>
-        <Icon name={icon} color={INK} />
+        {!isTextLarge && <Icon name={icon} color={INK} />}
         <Text variant="small" color={INK} strong style={styles.text}>
           {text}
         </Text>

@@ -20,7 +20,7 @@ const INK: Record<ButtonLook, ColorRole> = {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, look = 'filled', ink = INK[look], icon, compact, floating, busy } = props;
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isTextLarge } = useTheme();
   return (
     <Tappable
       label={label}
@@ -30,7 +30,7 @@ export function Button(props: ButtonProps): ReactNode {
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={ink} />
+        icon && !isTextLarge && <Icon name={icon} size={20} color={ink} />
       )}
       <Text variant={compact ? 'small' : 'body'} color={ink} strong centred>
         {label}
