@@ -76,7 +76,7 @@ for (const { width, ...preferences } of LOOKS) {
       await visit(
         button('keys.title'),
         button('keys.add'),
-        phone.button(/ \d{4}$/),
+        button('keyForm.otherDay'),
         button('common.close'),
       );
       await visit(phone.radio('M1lhão'), button('keyForm.save'));

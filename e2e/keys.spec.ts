@@ -1,6 +1,6 @@
 import { drawDayUpTo } from '@sorte-perto/domain/calendar';
 import { addDays, lisbonDay } from '@sorte-perto/domain/days';
-import { balls, prizes } from '@sorte-perto/domain/test/samples';
+import { balls, key, prizes } from '@sorte-perto/domain/test/samples';
 
 import { wordingFor } from '@/i18n/wording';
 
@@ -28,8 +28,9 @@ test('a typed key goes through a published draw to "collected"', async ({
   await phone.tap('Save key');
   await expect(phone.text('Mark at least 2')).toBeVisible();
   await mark(phone, 'Star', 3, 9);
-  await phone.tap(/^(Tuesday|Friday) /);
-  await phone.radio(wordingFor('en').day(day, 'full')).click();
+  await expect(phone.text('Choose the day')).toBeVisible();
+  await phone.tap('Another day');
+  await page.getByRole('dialog').getByText(wordingFor('en').day(day, 'full')).click();
   await phone.field('Name (optional)').fill('Office');
   await phone.field('People who share the prize').fill('7');
   await phone.tap('Save key');
@@ -44,7 +45,7 @@ test('a typed key goes through a published draw to "collected"', async ({
     '2 × €40',
     '4 × €5',
     '4 shares of €14.29 and 3 shares of €14.28',
-    'Paid at any retailer',
+    'Collect it at any retailer',
     'Papelaria Central',
   ]) {
     await expect(phone.text(text)).toBeVisible();
@@ -67,6 +68,10 @@ test('a code typed in any case wins its M1lhão draw', async ({ phone, server })
   await phone.tap('Add a key');
   await phone.radio('M1lhão').click();
   await phone.field('Code').fill('jhg 04555');
+  await phone
+    .radio(/ \d{4}$/)
+    .last()
+    .click();
   await phone.tap('Save key');
   await server.publish([
     { ...(await makeTestDraw(server.db, 'milhao', new Date())), numbers: ['JHG04555'] },
@@ -86,6 +91,10 @@ test('a standing key is edited and removed, and nothing goes without a question'
   await phone.tap('Cancel');
   await mark(phone, 'Lucky Number', 13);
   await phone.radio('Every week').click();
+  await phone
+    .radio(/ \d{4}$/)
+    .last()
+    .click();
   await phone.checkbox('Wednesday').click();
   await phone.tap('Save key');
 
@@ -102,4 +111,34 @@ test('a standing key is edited and removed, and nothing goes without a question'
   await phone.tap('Remove key');
   await phone.tap('Remove');
   await expect(phone.heading('No keys yet')).toBeVisible();
+});
+
+test('reusing a key that won asks first, and a double tap collects only one prize', async ({
+  phone,
+  server,
+}) => {
+  const day = drawDayUpTo('euromillions', addDays(lisbonDay(new Date()), -1));
+  await server.publish([
+    { ...madeUpDraw('euromillions', day, 1), ...balls('04 11 23 37 45 + 03 09') },
+  ]);
+  const keys = ['a', 'b'].map((id) => key('01 02 03 04 11 + 01 02', { id, from: day, until: day }));
+  await phone.open('/keys', { keys });
+  await phone.checkbox('Collected').first().dblclick();
+  await expect(phone.checkbox('Collected')).toHaveCount(1);
+
+  await phone
+    .button(/^EuroMillions\./)
+    .last()
+    .click();
+  await phone.tap('Edit');
+  await phone
+    .radio(/ \d{4}$/)
+    .last()
+    .click();
+  await phone.tap('Save key');
+  await phone.tap('Save as a new key');
+  await phone.heading('Key').waitFor();
+  await phone.tap('Back');
+  await expect(phone.button(/Not drawn yet$/)).toHaveCount(1);
+  await expect(phone.checkbox('Collected')).toHaveCount(1);
 });

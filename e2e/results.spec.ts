@@ -57,7 +57,7 @@ test('R1, R4 and R8: a card says what is outstanding, pending, unknown or correc
   await server.publish([published]);
   const card = phone.button(/^EuroMillions\./);
   await expect(card).toHaveAccessibleName(
-    /37 and 45.*Not available.*is outstanding\. Prizes pending$/,
+    /37 and 45.*Not available.*still outstanding\. Prizes pending$/,
   );
 
   await server.publish([{ ...published, numbers: ['04', '11', '23', '37', '46'] }]);

@@ -67,6 +67,7 @@ test('acceptance 11: a favourite that left the list is "No longer listed", with 
   await phone.open('/retailer/a');
   await phone.field('Private note').fill('Shut at lunch');
   await phone.tap('Save note');
+  await phone.toggle('Favourite').dblclick();
   await phone.tap('Back');
 
   await stock(server, SHOPS.slice(1));

@@ -78,3 +78,23 @@ test('"Delete my data" asks, then leaves nothing on the phone or the server', as
   await phone.passOnboarding({ allow: false });
   await expect(phone.markers).toHaveCount(1);
 });
+
+test('a draw-night reminder leads from any screen to the one Results tab', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.install();
+  await phone.open('/settings');
+  await phone.toggle('Totoloto').click();
+  await phone.toggle(/^Draw-night reminder/).click();
+  await page.waitForFunction(() => localStorage.getItem('dev/reminders').includes('Totoloto'));
+  await phone.tap('About Sorte Perto');
+
+  await page.clock.fastForward(5 * 86_400_000);
+  await phone
+    .button(/^Draw night: Totoloto/)
+    .first()
+    .click();
+  await expect(phone.heading('Results')).toBeVisible();
+  await expect(page.locator('[role=tablist]')).toHaveCount(1);
+});

@@ -54,6 +54,7 @@ test('a game switched off alerts no more, even before the server hears of it', a
 test.each([
   ['01 02 03 04 45 + 01 02', ['4 11 23 37 46 + 3 9\nYour key: No prize']],
   ['01 02 03 04 46 + 01 02', ['4 11 23 37 46 + 3 9\nYour key: Won, amount pending']],
+  ['04 11 23 37 45 + 03 09', ['4 11 23 37 46 + 3 9\nYour key: Won, amount pending']],
   ['01 02 03 05 06 + 01 02', []],
 ])(
   'R4: when 45 is corrected to 46, the key %s alerts again only if its fate changed',
@@ -98,6 +99,10 @@ test('an uncollected win gets a reminder a week before it lapses, until it is ti
       path: '/keys',
     },
   ]);
+  const disk = new Map(app.disk).set('player/keys', '{');
+  await launchOnboarded({ disk, notifier: app.notifier }).then(settle);
+  expect(app.notifier.scheduled).toHaveLength(1);
+
   await app.keys.setCollected('key', '036/2024', true);
   await settle();
   expect(app.notifier.scheduled).toEqual([]);

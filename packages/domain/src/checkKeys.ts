@@ -54,17 +54,20 @@ function checkKey(key: SavedKey, slots: DrawSlot[]): Outcome[] {
   });
 }
 
+/** Of a standing key's coming draws, only the soonest is worth showing. */
+const upToNextDraw = (outcomes: Outcome[]): Outcome[] =>
+  outcomes.filter(
+    ({ state }, index) => state !== 'notDrawn' || outcomes[index + 1]?.state !== state,
+  );
+
 export function checkKeys(keys: SavedKey[], draws: readonly Draw[], now: Date): KeyReport[] {
   const slotsByGame: Partial<Record<GameId, DrawSlot[]>> = {};
   return keys.map((key) => {
     const slots = (slotsByGame[key.game] ??= drawSlots(key.game, draws, now));
-    const all = checkKey(key, slots);
-    let next = 0;
-    while (all[next]?.state === 'notDrawn' && all[next + 1]?.state === 'notDrawn') next++;
     const { from, until } = key.play;
     const hasExtraDraws = GAMES[key.game].calendar.kind === 'monthly';
     const missesExtraDraw = hasExtraDraws && lacksExtraDraw(slots, from, until ?? from);
-    return { key, outcomes: all.slice(next), missesExtraDraw };
+    return { key, outcomes: upToNextDraw(checkKey(key, slots)), missesExtraDraw };
   });
 }
 
@@ -86,3 +89,18 @@ export const winsToCollect = (reports: KeyReport[], today: Day): Win[] =>
     .flatMap(({ outcomes }) => outcomes.filter(isWin))
     .filter((win) => !isCollected(win) && !hasLapsed(win, today))
     .sort((a, b) => comparePlain(a.day, b.day));
+
+/** Whether replacing a key with `edited` takes away, or alters, something that it won. */
+export function losesAWin(key: SavedKey, edited: SavedKey, draws: readonly Draw[]): boolean {
+  return draws.some((draw) => {
+    const before = describeWins([key], draw);
+    return before !== '' && before !== describeWins([edited], draw);
+  });
+}
+
+/** Who won which tiers in `draw`, as text to compare. */
+export const describeWins = (keys: SavedKey[], draw: Draw): string =>
+  outcomesInDraw(keys, draw)
+    .filter(isWin)
+    .flatMap(({ key, lines }) => lines.map(({ tier, bets }) => `${key.id} ${tier.id} ${bets}`))
+    .join();

@@ -14,7 +14,7 @@ export const Weekday = {
   saturday: 6,
 } as const;
 
-const HOUR_MS = 3_600_000;
+export const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 const utcDay = (time: number): Day => new Date(time).toISOString().slice(0, 10);

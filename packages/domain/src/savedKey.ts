@@ -46,17 +46,29 @@ export function readCode(game: GameId, typed: string): string | null {
 const termsOf = ({ numbers, extras, weekdays, groupSize }: Play): string =>
   JSON.stringify([numbers, extras, weekdays, groupSize]);
 
-/** Plays `next` from `firstOpenDay` on, and leaves every earlier draw as it was played. */
-export function changeStandingKey(key: SavedKey, next: Play, firstOpenDay: Day): SavedKey {
-  if (key.play.until === null && termsOf(key.play) === termsOf(next)) return key;
-  const { play, earlierPlays } = stopStandingKey(key, firstOpenDay);
-  return {
-    ...key,
-    play: { ...next, from: firstOpenDay, until: null },
-    earlierPlays: [play, ...earlierPlays],
-  };
+const endingBefore = (day: Day, play: Play): Play =>
+  play.until !== null && play.until < day ? play : { ...play, until: addDays(day, -1) };
+
+function playFrom(key: SavedKey, play: Play): SavedKey {
+  const earlierPlays = [key.play, ...key.earlierPlays]
+    .filter(({ from }) => from < play.from)
+    .map((earlier) => endingBefore(play.from, earlier));
+  return { ...key, play, earlierPlays };
 }
 
-export function stopStandingKey(key: SavedKey, firstOpenDay: Day): SavedKey {
-  return { ...key, play: { ...key.play, until: key.play.until ?? addDays(firstOpenDay, -1) } };
+/** Plays `next` from its first day on, and leaves every earlier draw as it was played. */
+export function changeStandingKey(key: SavedKey, next: Play): SavedKey {
+  const { from, until } = key.play;
+  if (next.from >= from && termsOf(next) === termsOf(key.play)) return key;
+  const staysStopped = until !== null && next.from <= until;
+  return playFrom(key, { ...next, until: staysStopped ? until : null });
 }
+
+export const stopStandingKey = (key: SavedKey, firstOpenDay: Day): SavedKey => ({
+  ...key,
+  play: endingBefore(firstOpenDay, key.play),
+  earlierPlays: key.earlierPlays.map((play) => endingBefore(firstOpenDay, play)),
+});
+
+export const resumeStandingKey = (key: SavedKey, firstOpenDay: Day): SavedKey =>
+  playFrom(key, { ...key.play, from: firstOpenDay, until: null });

@@ -25,6 +25,8 @@ export function useFavouriteEditor(retailer: Retailer): FavouriteEditor {
   const remove = useRemoveFavourite();
   const favourite = useFavourites().find(({ retailerId }) => retailerId === retailer.id);
   const [draft, setDraft] = useState<string | null>(null);
+  /** So that tapping Favourite off and on again keeps the note. */
+  const [removedNote, setRemovedNote] = useState('');
   const savedNote = favourite?.note ?? '';
   const note = draft ?? savedNote;
 
@@ -52,8 +54,9 @@ export function useFavouriteEditor(retailer: Retailer): FavouriteEditor {
     async toggle() {
       if (favourite) {
         setDraft(null);
+        setRemovedNote(note);
         await remove({ ...favourite, note: note.trim() });
-      } else if (await favourites.keep(retailer, note)) {
+      } else if (await favourites.keep(retailer, note || removedNote)) {
         toasts.show({ message: t('favourites.added') });
       }
     },

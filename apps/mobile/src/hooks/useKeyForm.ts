@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { lisbonDay } from '@sorte-perto/domain/days';
+import { losesAWin } from '@sorte-perto/domain/checkKeys';
 import { firstOpenDay } from '@sorte-perto/domain/drawSlots';
 import type { GameId } from '@sorte-perto/domain/games';
 import type { SavedKey } from '@sorte-perto/domain/savedKey';
@@ -8,6 +8,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import type { ConfirmDialogProps } from '@/components/feedback/ConfirmDialog';
 import {
   blankForm,
   editedKey,
@@ -15,7 +16,7 @@ import {
   hasHistory,
   keyFormSchema,
   newKey,
-  type KeyCalendar,
+  withGame,
   type KeyFormValues,
 } from '@/services/keys/keyForm';
 import { goBack } from '@/utils/goBack';
@@ -30,8 +31,8 @@ interface KeyEditor {
   hasHistory: boolean;
   chooseGame: (game: GameId) => void;
   save: () => void;
-  /** Set while the player is being asked whether to leave unsaved changes. */
-  leaving: { confirm: () => void; cancel: () => void } | null;
+  /** Set while the player is being asked about something that would be lost. */
+  question: ConfirmDialogProps | null;
 }
 
 export function useKeyForm(key?: SavedKey): KeyEditor {
@@ -39,41 +40,53 @@ export function useKeyForm(key?: SavedKey): KeyEditor {
   const { t } = useWording();
   const navigation = useNavigation();
   const draws = useDraws();
-  const now = useThisHour();
-  const calendar: KeyCalendar = {
-    today: lisbonDay(now),
-    firstOpenDay: (game) => firstOpenDay(game, draws, now),
-  };
+  const game = key?.game ?? 'euromillions';
+  const firstOpen = firstOpenDay(game, draws, useThisHour());
   const form = useForm({
     resolver: zodResolver(keyFormSchema),
-    defaultValues: key ? formOf(key) : blankForm('euromillions', calendar),
+    defaultValues: key ? formOf(key, firstOpen) : blankForm(game),
   });
   const [isSaved, setSaved] = useState(false);
-  const [leaving, setLeaving] = useState<KeyEditor['leaving']>(null);
+  const [question, ask] = useState<Omit<ConfirmDialogProps, 'onClose'> | null>(null);
 
   usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
-    setLeaving({ confirm: () => navigation.dispatch(data.action), cancel: () => setLeaving(null) }),
+    ask({
+      title: t('keyForm.discardTitle'),
+      body: t('keyForm.discardBody'),
+      confirm: { label: t('keyForm.discard'), onPress: () => navigation.dispatch(data.action) },
+    }),
   );
   useEffect(() => {
     if (isSaved) goBack();
   }, [isSaved]);
 
-  async function store(values: KeyFormValues): Promise<void> {
-    const isStored = await (key
-      ? keys.edit(key.id, (current) => editedKey(current, values, calendar))
-      : keys.add(newKey(values)));
+  function finish(isStored: boolean): void {
     if (isStored) toasts.show({ message: t('keys.saved') });
     setSaved(isStored);
   }
 
+  async function store(values: KeyFormValues): Promise<void> {
+    const add = (): Promise<void> => keys.add(newKey(values)).then(finish);
+    if (!key) return add();
+    const edited = editedKey(key, values, firstOpen);
+    const replace = (): Promise<void> => keys.edit(key.id, () => edited).then(finish);
+    if (!losesAWin(key, edited, draws)) return replace();
+    ask({
+      title: t('keyForm.losesWinTitle'),
+      body: t('keyForm.losesWinBody'),
+      safer: { label: t('keyForm.saveAsNew'), onPress: add },
+      confirm: { label: t('keyForm.changeAnyway'), onPress: replace },
+    });
+  }
+
   return {
     form,
-    leaving,
-    hasHistory: key !== undefined && hasHistory(key, calendar),
+    question: question && { ...question, onClose: () => ask(null) },
+    hasHistory: key !== undefined && hasHistory(key, firstOpen),
 
-    chooseGame(game) {
-      const { name, groupSize, game: current } = form.getValues();
-      if (game !== current) form.reset({ ...blankForm(game, calendar), name, groupSize });
+    chooseGame(chosen) {
+      const values = form.getValues();
+      if (chosen !== values.game) form.reset(withGame(values, chosen), { keepDefaultValues: true });
     },
 
     save() {

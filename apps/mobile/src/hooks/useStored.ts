@@ -22,3 +22,6 @@ export const useFavourites = (): Favourite[] =>
   useStore(useRuntime().favourites.store, ({ value }) => value);
 
 export const useKeys = (): SavedKey[] => useStore(useRuntime().keys.store, ({ value }) => value);
+
+export const useUnreadable = (name: 'preferences' | 'favourites' | 'keys'): boolean =>
+  useStore(useRuntime()[name].store, ({ unreadable }) => unreadable);

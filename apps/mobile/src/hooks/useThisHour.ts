@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@sorte-perto/domain/days';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useRuntime } from './useRuntime';
 
-const HOUR_MS = 3_600_000;
 const CHECK_EVERY_MS = 60_000;
 
 const startOfHour = (): number => Math.floor(Date.now() / HOUR_MS) * HOUR_MS;

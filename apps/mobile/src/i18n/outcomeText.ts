@@ -24,11 +24,18 @@ export const outcomeText = (wording: Wording, outcome: Outcome): string =>
 export const datedOutcomeText = (wording: Wording, outcome: Outcome): string =>
   `${wording.day(outcome.day, 'short')} · ${outcomeText(wording, outcome)}`;
 
+/** After an extra draw, a code still has its monthly one to come. */
+function noPrizeText({ t, day }: Wording, outcomes: Outcome[]): string {
+  const until = outcomes.find((each) => !each.play.weekdays && each.play.until !== each.day)?.play
+    .until;
+  return until ? t('outcomes.stillInPlay', { day: day(until, 'short') }) : t('outcomes.noPrize');
+}
+
 /** How all the player's keys did in one stored draw; null when none took part. */
 export function outcomeSummary(wording: Wording, outcomes: Outcome[]): string | null {
   if (outcomes.length === 0) return null;
   const wins = outcomes.filter(isWin);
-  const outcome = wins.length > 0 ? wonText(wording, wins) : wording.t('outcomes.noPrize');
+  const outcome = wins.length > 0 ? wonText(wording, wins) : noPrizeText(wording, outcomes);
   return wording.t('outcomes.yours', { count: outcomes.length, outcome });
 }
 
@@ -59,10 +66,14 @@ export function winFacts(wording: Wording, { lines, total, play, draw }: Win): F
     label: tierName(wording, draw.game, tier.id),
     value: `${bets > 1 ? `${bets} × ` : ''}${each ? euros(each) : t('wins.amountPending')}`,
   }));
+  if (total && (lines.length > 1 || lines[0]?.bets !== 1)) {
+    facts.push({ label: t('wins.gross'), value: euros(total.gross) });
+  }
   if (total) {
     facts.push(
-      { label: t('wins.gross'), value: euros(total.gross) },
-      { label: t('wins.net'), value: euros(total.net) },
+      total.net === total.gross
+        ? { label: t('wins.duty'), value: t('wins.noDuty') }
+        : { label: t('wins.net'), value: euros(total.net) },
     );
   }
   if (total && play.groupSize > 1) {

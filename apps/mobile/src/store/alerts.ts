@@ -1,4 +1,4 @@
-import { checkKeys, winsToCollect } from '@sorte-perto/domain/checkKeys';
+import { checkKeys, describeWins, winsToCollect } from '@sorte-perto/domain/checkKeys';
 import { lisbonDay } from '@sorte-perto/domain/days';
 import { drawSchema, type Draw } from '@sorte-perto/domain/draw';
 import { GAME_IDS, type GameId } from '@sorte-perto/domain/games';
@@ -6,12 +6,7 @@ import { GAME_IDS, type GameId } from '@sorte-perto/domain/games';
 import { wordingFor, type Wording } from '@/i18n/wording';
 import type { Notifier, Reminder } from '@/services/alerts/Notifier';
 import { claimReminders, drawNightReminders, stillWanted } from '@/services/alerts/reminders';
-import {
-  changesWhoWon,
-  isSameDraw,
-  newestOfEach,
-  resultAlert,
-} from '@/services/alerts/resultAlerts';
+import { isSameDraw, newestOfEach, resultAlert } from '@/services/alerts/resultAlerts';
 import { createQueue, oneAtATime } from '@/utils/inTurn';
 
 import type { KeysStore } from './keys';
@@ -33,7 +28,7 @@ export interface AlertsStore {
   permission: PermissionStore;
   nameChannels: () => Promise<void>;
   announce: (draws: Draw[]) => Promise<void>;
-  /** Alerts again where a correction since `earlier` changed whether a key won. */
+  /** Alerts again where a correction since `earlier` changed what a key won. */
   announceCorrections: (earlier: Draw[]) => Promise<void>;
   planReminders: () => Promise<void>;
   erase: () => Promise<void>;
@@ -80,9 +75,11 @@ export function createAlerts(
     inTurn(() => alerted.load().then(job));
 
   const planReminders = oneAtATime(() =>
-    withAlerted(() => {
+    withAlerted(async () => {
+      // Without the keys, planning would cancel the reminders of their wins.
+      if (keys.store.getState().unreadable) return;
       const now = new Date();
-      return notifier.schedule(stillWanted(dueReminders(now), now));
+      await notifier.schedule(stillWanted(dueReminders(now), now));
     }),
   );
 
@@ -110,7 +107,9 @@ export function createAlerts(
         for (const draw of synced.store.getState().draws.filter((each) => each.correctedAt)) {
           const seen = [...alerted.get(), ...earlier].find((other) => isSameDraw(other, draw));
           const isNews = seen && seen.updatedAt < draw.updatedAt;
-          if (isNews && changesWhoWon(keys.get(), seen, draw)) await show('corrected', draw);
+          if (isNews && describeWins(keys.get(), seen) !== describeWins(keys.get(), draw)) {
+            await show('corrected', draw);
+          }
         }
       }),
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FavouriteCard } from '@/components/business/FavouriteCard';
-import { EmptyPage } from '@/components/feedback/EmptyPage';
+import { NothingSaved } from '@/components/feedback/NothingSaved';
 import { LongList } from '@/components/layout/LongList';
 import { Screen } from '@/components/layout/Screen';
 import { paths } from '@/config/paths';
@@ -24,7 +24,8 @@ export default function FavouritesScreen(): ReactNode {
           renderItem={({ item }) => <FavouriteCard favourite={item} fix={fix} />}
         />
       ) : (
-        <EmptyPage
+        <NothingSaved
+          list="favourites"
           icon="heart-outline"
           title={t('favourites.empty')}
           help={t('favourites.emptyHelp')}

@@ -1,3 +1,4 @@
+import { lisbonDay } from '@sorte-perto/domain/days';
 import { lastClaimDay } from '@sorte-perto/domain/payout';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { Hint } from '@/components/ui/Hint';
 import { useHandOff } from '@/hooks/useHandOff';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useDraws } from '@/hooks/useStored';
+import { useThisHour } from '@/hooks/useThisHour';
 import { useWording } from '@/hooks/useWording';
 import { drawTitle, sharedDrawText } from '@/i18n/drawText';
 
@@ -22,6 +24,7 @@ export default function DrawScreen(): ReactNode {
   const wording = useWording();
   const { t, day } = wording;
   const draw = useDraws().find((stored) => stored.id === id);
+  const today = lisbonDay(useThisHour());
   const handOff = useHandOff();
   const refreshControl = usePullToRefresh();
 
@@ -33,6 +36,7 @@ export default function DrawScreen(): ReactNode {
     );
   }
 
+  const lastDay = lastClaimDay(draw.drawDate);
   const share = (): void => handOff.share(sharedDrawText(wording, draw));
   return (
     <Screen
@@ -52,9 +56,8 @@ export default function DrawScreen(): ReactNode {
           draw={draw}
           title={drawTitle(wording, draw)}
           aside={day(draw.drawDate, 'full')}
-          moreFacts={[
-            { label: t('results.claimBy'), value: day(lastClaimDay(draw.drawDate), 'date') },
-          ]}
+          warning={lastDay < today ? t('wins.lapsed') : null}
+          moreFacts={[{ label: t('results.claimBy'), value: day(lastDay, 'date') }]}
         />
         <KeysInDraw draw={draw} />
         <MatchGrid draw={draw} />

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { SavedKeyCard } from '@/components/business/SavedKeyCard';
 import { WinCard } from '@/components/business/WinCard';
-import { EmptyPage } from '@/components/feedback/EmptyPage';
+import { NothingSaved } from '@/components/feedback/NothingSaved';
 import { LongList } from '@/components/layout/LongList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -27,7 +27,8 @@ export default function KeysScreen(): ReactNode {
   if (reports.length === 0) {
     return (
       <Screen title={t('keys.title')}>
-        <EmptyPage
+        <NothingSaved
+          list="keys"
           icon="key-outline"
           title={t('keys.empty')}
           help={t('keys.emptyHelp')}

@@ -1,6 +1,6 @@
 import { isDrawDay, RESULTS_HOUR } from '@sorte-perto/domain/calendar';
 import type { Win } from '@sorte-perto/domain/checkKeys';
-import { addDays, lisbonDay, lisbonMoment } from '@sorte-perto/domain/days';
+import { addDays, HOUR_MS, lisbonDay, lisbonMoment } from '@sorte-perto/domain/days';
 import type { Draw } from '@sorte-perto/domain/draw';
 import type { GameId } from '@sorte-perto/domain/games';
 import { lastClaimDay } from '@sorte-perto/domain/payout';
@@ -17,7 +17,7 @@ const CLAIM_NOTICE_DAYS = 7;
 const CLAIM_REMINDER_HOUR = 10;
 /** iOS keeps no more. The rest are scheduled as these fire. */
 const MOST_REMINDERS = 64;
-const LATEST_DELIVERY_MS = 8 * 3_600_000;
+const LATEST_DELIVERY_MS = 8 * HOUR_MS;
 
 /** One for each coming night with a draw of `games` that has not been alerted yet. */
 export function drawNightReminders(

@@ -1,4 +1,4 @@
-import { isWin, outcomesInDraw } from '@sorte-perto/domain/checkKeys';
+import { outcomesInDraw } from '@sorte-perto/domain/checkKeys';
 import { newestFirst, type Draw } from '@sorte-perto/domain/draw';
 import type { GameId } from '@sorte-perto/domain/games';
 import type { SavedKey } from '@sorte-perto/domain/savedKey';
@@ -19,15 +19,6 @@ export function newestOfEach(games: GameId[], draws: Draw[]): Draw[] {
   return games.flatMap((game) => sorted.find((draw) => draw.game === game) ?? []);
 }
 
-export function changesWhoWon(keys: SavedKey[], before: Draw, after: Draw): boolean {
-  const winners = (draw: Draw): string =>
-    outcomesInDraw(keys, draw)
-      .filter(isWin)
-      .map((win) => win.key.id)
-      .join();
-  return winners(before) !== winners(after);
-}
-
 export function resultAlert(
   wording: Wording,
   kind: 'published' | 'corrected',
@@ -37,7 +28,8 @@ export function resultAlert(
   const { t, day } = wording;
   const ownOutcome = outcomeSummary(wording, outcomesInDraw(keys, draw));
   return {
-    id: `${kind}:${draw.id}`,
+    // One id a draw, so that a correction replaces the wrong alert.
+    id: `result:${draw.id}`,
     channel: draw.game,
     title: t(`alerts.${kind}`, { game: t(`games.${draw.game}`), day: day(draw.drawDate, 'short') }),
     body: [keyText(draw.game, draw), ownOutcome].filter(Boolean).join('\n'),

@@ -1,16 +1,13 @@
-import { checkKeys } from '@sorte-perto/domain/checkKeys';
+import { checkKeys, losesAWin } from '@sorte-perto/domain/checkKeys';
 import { firstOpenDay } from '@sorte-perto/domain/drawSlots';
-import { stopStandingKey } from '@sorte-perto/domain/savedKey';
+import { resumeStandingKey, stopStandingKey } from '@sorte-perto/domain/savedKey';
 import { balls, draw, key, MORNING_AFTER } from '@sorte-perto/domain/test/samples';
 
-import { blankForm, editedKey, formOf, keyFormSchema, newKey } from './keyForm';
+import { blankForm, editedKey, formOf, keyFormSchema, newKey, withGame } from './keyForm';
 
-const calendar = {
-  today: '2024-05-04',
-  firstOpenDay: (game) => firstOpenDay(game, [draw()], MORNING_AFTER),
-};
-const form = (game, fields) => ({ ...blankForm(game, calendar), ...fields });
-const edit = (saved, fields) => editedKey(saved, { ...formOf(saved), ...fields }, calendar);
+const OPEN = firstOpenDay('euromillions', [draw()], MORNING_AFTER);
+const form = (game, fields) => ({ ...blankForm(game), day: '2024-05-03', ...fields });
+const edit = (saved, fields) => editedKey(saved, { ...formOf(saved, OPEN), ...fields }, OPEN);
 const history = (saved) =>
   checkKeys([saved], [draw()], MORNING_AFTER)[0].outcomes.map(({ day, state, play }) => [
     day,
@@ -33,6 +30,7 @@ test.each([
   ['weekdays', 'euromillions', { ...LOSING, repeat: 'standing', weekdays: [] }],
   ['groupSize', 'euromillions', { ...LOSING, groupSize: '2,5' }],
   ['groupSize', 'euromillions', { ...LOSING, groupSize: '0' }],
+  ['day', 'euromillions', { ...LOSING, day: '' }],
   ['code', 'milhao', { code: 'JHG 0455' }],
 ])('a bad %s is refused (%#)', (field, game, fields) => {
   expect(keyFormSchema.safeParse(form(game, fields)).error.issues).toMatchObject([
@@ -48,12 +46,37 @@ test('changing a standing key, even twice, does not rewrite what it won before',
   ]);
 });
 
-test('only saying that it was entered wrong changes its past', () => {
-  expect(history(edit(STANDING, { ...LOSING, scope: 'past' }))[1]).toEqual([
-    '2024-05-03',
-    'noPrize',
-    1,
+test('a mistake can be corrected back to any draw, also after another edit', () => {
+  const corrected = edit(edit(STANDING, LOSING), { day: '2024-05-03' });
+  expect(history(corrected)[1]).toEqual(['2024-05-03', 'noPrize', 1]);
+});
+
+test('new numbers on a stopped key leave its wins alone', () => {
+  const changed = edit(stopStandingKey(STANDING, OPEN), LOSING);
+  expect(history(changed)).toEqual([
+    ['2024-05-07', 'notDrawn', 1],
+    ['2024-05-03', 'won', 1],
   ]);
+});
+
+test('stopping and resuming loses nothing', () => {
+  expect(history(resumeStandingKey(stopStandingKey(STANDING, OPEN), OPEN))).toEqual(
+    history(STANDING),
+  );
+});
+
+test('an edit that would erase a win is recognised, so that the player can be asked', () => {
+  const loses = (saved, fields) => losesAWin(saved, edit(saved, fields), [draw()]);
+  const once = key('01 02 03 04 11 + 01 02');
+  expect(loses(once, { day: '2024-05-07' })).toBe(true);
+  expect(loses(once, { name: 'Ours' })).toBe(false);
+  expect(loses(STANDING, { ...LOSING, day: '2024-05-03' })).toBe(true);
+  expect(loses(STANDING, LOSING)).toBe(false);
+});
+
+test('choosing another game keeps the marks that fit it', () => {
+  const marked = form('euromillions', balls('01 49 50 + 12'));
+  expect(withGame(marked, 'totoloto')).toMatchObject({ ...balls('01 49 + 12'), day: '' });
 });
 
 test('renaming changes nothing else, and does not restart a stopped key', () => {

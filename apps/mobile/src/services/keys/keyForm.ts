@@ -20,11 +20,9 @@ export const keyFormSchema = z
     extras: z.array(z.string()),
     code: z.string(),
     repeat: z.enum(['once', 'standing']),
-    /** The draw, the first draw or the day a code was bought. */
+    /** The one draw, the first that a standing key or its change is for, or a code's purchase. */
     day: z.iso.date(),
     weekdays: z.array(z.int()),
-    /** How a change reaches a standing key that has already been through a draw. */
-    scope: z.enum(['next', 'past']),
     name: z.string().max(KEY_LIMITS.nameLength),
     groupSize: z.string(),
   })
@@ -51,37 +49,46 @@ export type KeyFormValues = z.infer<typeof keyFormSchema>;
 
 export const isCodeGame = (game: GameId): boolean => GAMES[game].key.kind === 'code';
 
-export interface KeyCalendar {
-  today: Day;
-  firstOpenDay: (game: GameId) => Day;
-}
-
-export const blankForm = (game: GameId, { today, firstOpenDay }: KeyCalendar): KeyFormValues => ({
+/** No day is chosen for the player: a wrong guess would check the wrong draw. */
+export const blankForm = (game: GameId): KeyFormValues => ({
   game,
   numbers: [],
   extras: [],
   code: '',
   repeat: 'once',
-  day: isCodeGame(game) ? today : (drawDayFrom(game, firstOpenDay(game)) ?? today),
+  day: '',
   weekdays: [...GAMES[game].calendar.weekdays],
-  scope: 'next',
   name: '',
   groupSize: '1',
 });
 
-export const formOf = ({ game, name, play }: SavedKey): KeyFormValues => ({
-  game,
-  numbers: play.numbers,
-  extras: play.extras,
-  code: play.numbers.join(''),
-  repeat: play.weekdays ? 'standing' : 'once',
-  day: play.from,
-  weekdays: play.weekdays ?? [...GAMES[game].calendar.weekdays],
-  // Renaming a stopped key must not start it again.
-  scope: play.until ? 'past' : 'next',
-  name,
-  groupSize: String(play.groupSize),
-});
+/** Keeps what was typed, and the marks that the new game's slip has too. */
+export function withGame(form: KeyFormValues, game: GameId): KeyFormValues {
+  const shape = GAMES[game].key;
+  const fitting = (part: 'numbers' | 'extras'): string[] =>
+    form[part].filter((ball) => shape.kind !== 'balls' || Number(ball) <= shape[part].highest);
+  const { day, weekdays } = blankForm(game);
+  return { ...form, game, day, weekdays, numbers: fitting('numbers'), extras: fitting('extras') };
+}
+
+/** Whether it is a standing key with draws behind it, which an edit has to respect. */
+export const hasHistory = ({ play, earlierPlays }: SavedKey, firstOpenDay: Day): boolean =>
+  play.weekdays !== null && (earlierPlays.length > 0 || play.from < firstOpenDay);
+
+export function formOf(key: SavedKey, firstOpenDay: Day): KeyFormValues {
+  const { game, name, play } = key;
+  return {
+    game,
+    numbers: play.numbers,
+    extras: play.extras,
+    code: play.numbers.join(''),
+    repeat: play.weekdays ? 'standing' : 'once',
+    day: hasHistory(key, firstOpenDay) ? (drawDayFrom(game, firstOpenDay) ?? '') : play.from,
+    weekdays: play.weekdays ?? blankForm(game).weekdays,
+    name,
+    groupSize: String(play.groupSize),
+  };
+}
 
 function playOf({ game, day: from, ...form }: KeyFormValues): Play {
   const groupSize = Number(form.groupSize);
@@ -116,17 +123,8 @@ export const newKey = (form: KeyFormValues): SavedKey => ({
   collected: [],
 });
 
-/** Whether it is a standing key with draws behind it, which an edit has to respect. */
-export const hasHistory = (
-  { game, play, earlierPlays }: SavedKey,
-  calendar: KeyCalendar,
-): boolean =>
-  play.weekdays !== null && (earlierPlays.length > 0 || play.from < calendar.firstOpenDay(game));
-
-export function editedKey(key: SavedKey, form: KeyFormValues, calendar: KeyCalendar): SavedKey {
+export function editedKey(key: SavedKey, form: KeyFormValues, firstOpenDay: Day): SavedKey {
   const renamed = { ...key, name: form.name.trim() };
   const play = playOf(form);
-  if (!hasHistory(key, calendar)) return { ...renamed, play };
-  if (form.scope === 'past') return { ...renamed, play: { ...play, until: key.play.until } };
-  return changeStandingKey(renamed, play, calendar.firstOpenDay(key.game));
+  return hasHistory(key, firstOpenDay) ? changeStandingKey(renamed, play) : { ...renamed, play };
 }

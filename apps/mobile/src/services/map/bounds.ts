@@ -48,13 +48,13 @@ export const isFarFromPortugal = (point: Point): boolean =>
     return metresBetween(point, closest) > FAR_METRES;
   });
 
-/** A view centred on `centre` that reaches all of `points`. */
+/** A view centred on `centre` that keeps `points` clear of the map's buttons. */
 export function viewAround(centre: Point, points: Point[]): Bounds {
   const mirrored = points.map(({ lat, lng }) => ({
     lat: 2 * centre.lat - lat,
     lng: 2 * centre.lng - lng,
   }));
-  return viewOf([centre, ...points, ...mirrored]);
+  return widen(viewOf([centre, ...points, ...mirrored]), 0.2);
 }
 
 /** With room below for the map's buttons, which would otherwise cover the Algarve. */

@@ -48,7 +48,7 @@ export default function KeyScreen(): ReactNode {
         }
         ListHeaderComponent={
           <>
-            <KeyOverview savedKey={report.key} />
+            <KeyOverview report={report} />
             <Section title={t('keys.draws')}>
               <Hint>{t('results.officialOnly')}</Hint>
             </Section>

@@ -27,6 +27,8 @@ interface FinderSheetProps {
   listing: Listing;
   fix: Point | null;
   height: number;
+  /** Stands above the list. */
+  children: ReactNode;
   onClose: () => void;
 }
 
@@ -51,6 +53,7 @@ export function FinderSheet({
   listing,
   fix,
   height,
+  children,
   onClose,
 }: FinderSheetProps): ReactNode {
   const styles = useStyles();
@@ -86,7 +89,12 @@ export function FinderSheet({
         // By position, so that each keystroke redraws rows instead of mounting new ones.
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <RetailerRow catalog={catalog} row={item} origin={origin} />}
-        ListHeaderComponent={<ListingIntro catalog={catalog} listing={listing} />}
+        ListHeaderComponent={
+          <>
+            {children}
+            <ListingIntro catalog={catalog} listing={listing} />
+          </>
+        }
         ItemSeparatorComponent={Hairline}
         initialNumToRender={6}
         keyboardShouldPersistTaps="handled"

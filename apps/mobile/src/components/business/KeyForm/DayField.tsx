@@ -1,9 +1,7 @@
-import { drawDayFrom, historyStart } from '@sorte-perto/domain/calendar';
-import { addDays, daysBetween, lisbonDay, type Day } from '@sorte-perto/domain/days';
-import type { Draw } from '@sorte-perto/domain/draw';
-import { drawSlots } from '@sorte-perto/domain/drawSlots';
+import { drawDayFrom } from '@sorte-perto/domain/calendar';
+import type { Day } from '@sorte-perto/domain/days';
 import type { GameId } from '@sorte-perto/domain/games';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Dialog } from '@/components/layout/Dialog';
@@ -14,54 +12,50 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useDraws } from '@/hooks/useStored';
 import { useThisHour } from '@/hooks/useThisHour';
 import { useWording } from '@/hooks/useWording';
+import { daysOnOffer } from '@/services/keys/daysOnOffer';
 import { isCodeGame, type KeyFormValues } from '@/services/keys/keyForm';
-import { range } from '@/utils/lists';
-
-/** Newest first. A code can be bought on any day; other keys belong to draws. */
-function daysOnOffer(game: GameId, draws: Draw[], now: Date): Day[] {
-  if (!isCodeGame(game)) return [...new Set(drawSlots(game, draws, now).map((slot) => slot.day))];
-  const tomorrow = addDays(lisbonDay(now), 1);
-  return range(daysBetween(historyStart(now), tomorrow)).map((ago) => addDays(tomorrow, -ago));
-}
 
 export function DayField({ game, label }: { game: GameId; label: string }): ReactNode {
   const { t, day } = useWording();
   const draws = useDraws();
   const now = useThisHour();
-  const { value, onChange } = useController<KeyFormValues, 'day'>({ name: 'day' }).field;
-  const [days, setDays] = useState<Day[] | null>(null);
-  const filedUnder = isCodeGame(game) && drawDayFrom(game, value);
-  const choose = (chosen: Day): void => {
-    onChange(chosen);
-    setDays(null);
-  };
+  const { field, fieldState } = useController<KeyFormValues, 'day'>({ name: 'day' });
+  const { value, onChange } = field;
+  const [isOpen, setOpen] = useState(false);
+  const { all, likeliest } = useMemo(() => daysOnOffer(game, draws, now), [game, draws, now]);
+  const atHand = [...new Set([...likeliest, value])].filter(Boolean).sort();
+  const filedUnder = value && isCodeGame(game) && drawDayFrom(game, value);
+
+  const option = (item: Day): ReactElement => (
+    <ListRow
+      key={item}
+      role="radio"
+      title={day(item, 'full')}
+      on={item === value}
+      onPress={() => {
+        onChange(item);
+        setOpen(false);
+      }}
+    />
+  );
 
   return (
     <Field
       label={label}
       help={filedUnder ? t('keyForm.boughtHelp', { day: day(filedUnder, 'date') }) : undefined}
+      problem={fieldState.invalid ? t('keyForm.problems.day') : undefined}
     >
       <RowGroup>
-        <ListRow
-          icon="calendar"
-          title={day(value, 'full')}
-          onPress={() => setDays(daysOnOffer(game, draws, now))}
-        />
+        {atHand.map(option)}
+        <ListRow title={t('keyForm.otherDay')} onPress={() => setOpen(true)} />
       </RowGroup>
-      {days && (
-        <Dialog tall title={label} onClose={() => setDays(null)}>
+      {isOpen && (
+        <Dialog tall title={label} onClose={() => setOpen(false)}>
           <LongList
             of="rows"
-            data={days}
-            initialScrollIndex={Math.max(0, days.indexOf(value) - 2)}
-            renderItem={({ item }) => (
-              <ListRow
-                role="radio"
-                title={day(item, 'full')}
-                on={item === value}
-                onPress={() => choose(item)}
-              />
-            )}
+            data={all}
+            initialScrollIndex={all.findIndex((each) => likeliest.includes(each))}
+            renderItem={({ item }) => option(item)}
           />
         </Dialog>
       )}

@@ -20,7 +20,7 @@ import { ChangeFields, ScheduleFields } from './ScheduleFields';
 /** The screen that adds a key, or edits `savedKey`. */
 export function KeyForm({ savedKey }: { savedKey?: SavedKey }): ReactNode {
   const { t } = useWording();
-  const { form, hasHistory, chooseGame, save, leaving } = useKeyForm(savedKey);
+  const { form, hasHistory, chooseGame, save, question } = useKeyForm(savedKey);
   const game = useWatch({ control: form.control, name: 'game' });
   const shape = GAMES[game].key;
 
@@ -46,13 +46,9 @@ export function KeyForm({ savedKey }: { savedKey?: SavedKey }): ReactNode {
           )}
           {shape.kind === 'balls' ? (
             <>
+              {hasHistory ? <ChangeFields game={game} /> : <ScheduleFields game={game} />}
               <BallGrid game={game} shape={shape} part="numbers" />
               <BallGrid game={game} shape={shape} part="extras" />
-              {savedKey && hasHistory ? (
-                <ChangeFields savedKey={savedKey} />
-              ) : (
-                <ScheduleFields game={game} />
-              )}
             </>
           ) : (
             <>
@@ -76,14 +72,7 @@ export function KeyForm({ savedKey }: { savedKey?: SavedKey }): ReactNode {
           />
         </Page>
       </FormProvider>
-      {leaving && (
-        <ConfirmDialog
-          title={t('keyForm.discardTitle')}
-          body={t('keyForm.discardBody')}
-          confirm={{ label: t('keyForm.discard'), onPress: leaving.confirm }}
-          onClose={leaving.cancel}
-        />
-      )}
+      {question && <ConfirmDialog {...question} />}
     </Screen>
   );
 }

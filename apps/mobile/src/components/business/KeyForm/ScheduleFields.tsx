@@ -1,5 +1,4 @@
 import { GAMES, type GameId } from '@sorte-perto/domain/games';
-import type { SavedKey } from '@sorte-perto/domain/savedKey';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -57,29 +56,13 @@ export function ScheduleFields({ game }: { game: GameId }): ReactNode {
   );
 }
 
-/** For a standing key with draws behind it: its past changes only if the player says so. */
-export function ChangeFields({ savedKey }: { savedKey: SavedKey }): ReactNode {
-  const { game, play, earlierPlays } = savedKey;
+/** For a standing key with draws behind it, which stay as played unless the player reaches back. */
+export function ChangeFields({ game }: { game: GameId }): ReactNode {
   const { t } = useWording();
-  const { value, onChange } = useController<KeyFormValues, 'scope'>({ name: 'scope' }).field;
-  const names = {
-    next: t(play.until ? 'keyForm.resume' : 'keyForm.scopeNext'),
-    past: t('keyForm.scopePast'),
-  };
   return (
     <>
+      <DayField game={game} label={t('keyForm.changeDay')} />
       <WeekdaysField game={game} />
-      <Field label={t('keyForm.scope')}>
-        <Choices
-          label={t('keyForm.scope')}
-          options={['next', 'past'] as const}
-          nameOf={(option) => names[option]}
-          {...{ value, onChange }}
-        />
-      </Field>
-      {value === 'past' && earlierPlays.length === 0 && (
-        <DayField game={game} label={t('keyForm.fromDay')} />
-      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
+import type { KeyReport } from '@sorte-perto/domain/checkKeys';
 import { firstOpenDay } from '@sorte-perto/domain/drawSlots';
-import { stopStandingKey, type SavedKey } from '@sorte-perto/domain/savedKey';
+import { resumeStandingKey, stopStandingKey } from '@sorte-perto/domain/savedKey';
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { Hint } from '@/components/ui/Hint';
+import { Remark } from '@/components/ui/Remark';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useDraws } from '@/hooks/useStored';
 import { useWording } from '@/hooks/useWording';
@@ -16,7 +18,8 @@ import { goBack } from '@/utils/goBack';
 import { KeyFigure } from '../KeyFigure';
 
 /** A key as it is played now, with the ways to end it. */
-export function KeyOverview({ savedKey }: { savedKey: SavedKey }): ReactNode {
+export function KeyOverview({ report }: { report: KeyReport }): ReactNode {
+  const savedKey = report.key;
   const { id, game, play } = savedKey;
   const wording = useWording();
   const { t } = wording;
@@ -24,13 +27,13 @@ export function KeyOverview({ savedKey }: { savedKey: SavedKey }): ReactNode {
   const draws = useDraws();
   const [isAsking, setAsking] = useState(false);
 
-  async function stop(): Promise<void> {
+  const isPlaying = play.until === null;
+
+  async function stopOrResume(): Promise<void> {
+    const change = isPlaying ? stopStandingKey : resumeStandingKey;
     const day = firstOpenDay(game, draws, new Date());
-    if (!(await keys.edit(id, (key) => stopStandingKey(key, day)))) return;
-    toasts.show({
-      message: t('keys.stopDone'),
-      undo: () => keys.edit(id, (key) => ({ ...key, play })),
-    });
+    if (!(await keys.edit(id, (key) => change(key, day)))) return;
+    toasts.show({ message: t(isPlaying ? 'keys.stopDone' : 'keys.saved') });
   }
 
   async function remove(): Promise<void> {
@@ -43,7 +46,17 @@ export function KeyOverview({ savedKey }: { savedKey: SavedKey }): ReactNode {
       <CardHeading title={keyName(wording, savedKey)} />
       <Hint>{keyTerms(wording, savedKey)}</Hint>
       <KeyFigure game={game} value={play} />
-      {play.until === null && <Button label={t('keys.stop')} look="tonal" compact onPress={stop} />}
+      {report.missesExtraDraw && (
+        <Remark tone="warning" icon="cloud-download-outline" text={t('keys.extraDrawMissing')} />
+      )}
+      {play.weekdays && (
+        <Button
+          label={t(isPlaying ? 'keys.stop' : 'keys.resume')}
+          look="tonal"
+          compact
+          onPress={stopOrResume}
+        />
+      )}
       <Button
         label={t('keys.remove')}
         icon="delete-outline"

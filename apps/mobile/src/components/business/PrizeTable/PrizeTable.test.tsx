@@ -15,7 +15,7 @@ test('R8: each tier has its winners and amount, net only where duty applies, and
   const texts = screen.getAllByText(/./).map(({ children }) => children.join(''));
   expect(texts.slice(1, -1)).toEqual([
     ...['5 numbers + 2 stars', 'No winners'],
-    ...['5 numbers', '€154,533.08', '€124,626.46 after stamp duty', '0 in Portugal · 5 in all'],
-    ...['2 numbers', '€3.67', '105,333 in Portugal · 1,084,418 in all'],
+    ...['5 numbers', '€154,533.08', '€124,626.46 after stamp duty', '0 in Portugal · 5 in total'],
+    ...['2 numbers', '€3.67', '105,333 in Portugal · 1,084,418 in total'],
   ]);
 });

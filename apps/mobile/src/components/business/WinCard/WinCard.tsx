@@ -13,6 +13,7 @@ import { useHandOff } from '@/hooks/useHandOff';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWording } from '@/hooks/useWording';
 import { keyName, sharedWinText, winFacts } from '@/i18n/outcomeText';
+import { isSecondTap } from '@/utils/isSecondTap';
 
 import { OutcomeCard } from '../OutcomeCard';
 
@@ -39,7 +40,7 @@ export function WinCard({ win, today, fix }: WinCardProps): ReactNode {
   const setCollected = (on: boolean): Promise<boolean> =>
     keys.setCollected(key.id, draw.drawNumber, on);
   async function toggleCollected(): Promise<void> {
-    if (!(await setCollected(!collected)) || collected) return;
+    if (isSecondTap() || !(await setCollected(!collected)) || collected) return;
     toasts.show({ message: t('wins.markedCollected'), undo: () => setCollected(false) });
   }
 

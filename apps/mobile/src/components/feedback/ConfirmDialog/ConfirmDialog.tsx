@@ -6,25 +6,32 @@ import { Button, type Action } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   title: string;
   body: string;
   confirm: Action;
+  /** A way on that destroys nothing. */
+  safer?: Action;
   onClose: () => void;
 }
 
 /** Asks before anything is destroyed. */
-export function ConfirmDialog({ title, body, confirm, onClose }: ConfirmDialogProps): ReactNode {
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { title, body, confirm, safer, onClose } = props;
   const { t } = useWording();
-  const proceed = (): void => {
-    onClose();
-    confirm.onPress();
-  };
+  const closing = ({ label, onPress }: Action): Action => ({
+    label,
+    onPress() {
+      onClose();
+      onPress();
+    },
+  });
   return (
     <Dialog title={title} onClose={onClose}>
       <Page>
         <Text>{body}</Text>
-        <Button label={confirm.label} icon="delete" onPress={proceed} />
+        {safer && <Button {...closing(safer)} />}
+        <Button icon="delete" look={safer ? 'outlined' : 'filled'} {...closing(confirm)} />
         <Button label={t('common.cancel')} look="outlined" onPress={onClose} />
       </Page>
     </Dialog>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSynced } from '@/hooks/useStored';
+import { useSynced, useUnreadable } from '@/hooks/useStored';
 import { useWording } from '@/hooks/useWording';
 
 import { Banner } from '../Banner';
@@ -24,23 +23,23 @@ function SyncBanner(): ReactNode {
   );
 }
 
-const isUnreadable = (state: { unreadable: boolean }): boolean => state.unreadable;
-
 function UnreadableBanner(): ReactNode {
   const { t } = useWording();
   const { preferences, favourites, keys } = useRuntime();
-  const unreadable = [
-    useStore(preferences.store, isUnreadable),
-    useStore(favourites.store, isUnreadable),
-    useStore(keys.store, isUnreadable),
-  ];
-  if (!unreadable.includes(true)) return null;
-  const readAgain = (): void => [preferences, favourites, keys].forEach(({ load }) => load());
+  const lacksPreferences = useUnreadable('preferences');
+  const lacksLists = [useUnreadable('favourites'), useUnreadable('keys')].includes(true);
+  if (!lacksPreferences && !lacksLists) return null;
+
+  const retry = {
+    label: t('common.retry'),
+    onPress: () => [preferences, favourites, keys].forEach(({ load }) => load()),
+  };
+  const reset = { label: t('saving.resetPreferences'), onPress: preferences.erase };
   return (
     <Banner
       icon="file-alert"
       text={t('saving.unreadableBanner')}
-      actions={[{ label: t('common.retry'), onPress: readAgain }]}
+      actions={lacksPreferences ? [retry, reset] : [retry]}
     />
   );
 }

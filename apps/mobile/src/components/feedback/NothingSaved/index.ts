@@ -1,0 +1,1 @@
+export { NothingSaved } from './NothingSaved';
