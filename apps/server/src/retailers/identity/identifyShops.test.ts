@@ -128,6 +128,7 @@ describe("a source's id", () => {
     const refresh = startWeeks();
     refresh([row({ id: '1' }), { ...OTHER, id: '2' }]);
     expect(refresh([{ ...OTHER, id: '1' }, row({ id: '1' })])).toMatchObject({
+      added: [],
       unchanged: [{ id: '1', name: 'Papelaria Sousa' }],
       deactivated: [],
       idClashes: [{ where: 'line 2', reason: 'id 1 belongs to another shop, on line 3' }],

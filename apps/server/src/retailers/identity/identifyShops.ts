@@ -46,7 +46,8 @@ export function identifyShops(
   const recognised = recogniseShops(withoutId, unclaimed);
 
   const taken = new Set([...stored.keys(), ...claimed]);
-  const shops = listed.map((row) => {
+  const accepted = listed.filter((row) => !row.sourceId || claims.ids.has(row));
+  const shops = accepted.map((row) => {
     const id = claims.ids.get(row) ?? recognised.get(row) ?? deriveId(row.wordingKey, taken);
     taken.add(id);
     return { id, ...row.details };
