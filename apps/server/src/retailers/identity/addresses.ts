@@ -15,8 +15,8 @@ const GENERIC_WORDS = wordSet(`
   rua av ave avda avenida lg lgo largo pc pca pr praca pct praceta tv trav travessa al alameda
   cc calc calcada bc beco est estr estrada en nac nacional urb urbanizacao ed edif edificio
   lug lugar sitio no nr num numero sn km rc res chao andar piso dt dto direito esq esquerdo`);
-/** "R/C" and "S/N" hold no door letter. */
-const FLOOR_OR_NO_NUMBER = /\b[rs] ?\/ ?[cn]\b/gi;
+/** "R/C", "S/N" and "12 a 14" hold no door letter. */
+const NOT_DOOR_LETTERS = /\b[rs] ?\/ ?[cn]\b|(?<=\d) [ae] (?=\d+(?:[ ,]|$))/gi;
 
 function isDoor({ text }: Word, previous: Word | undefined): boolean {
   if (isNumber(text) || SIDES.has(text)) return true;
@@ -31,7 +31,7 @@ const namesStreet = ({ text }: Word): boolean =>
   ![GENERIC_WORDS, UNITS, LINK_WORDS].some((set) => set.has(text));
 
 export function readAddress(address: string): Address {
-  const words = wordsOf(address.replace(FLOOR_OR_NO_NUMBER, ' '));
+  const words = wordsOf(address.replace(NOT_DOOR_LETTERS, ' '));
   return {
     street: words.filter(namesStreet),
     door: words.filter((word, index) => isDoor(word, words[index - 1])),

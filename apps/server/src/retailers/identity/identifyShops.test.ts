@@ -30,6 +30,11 @@ describe('a shop keeps its id', () => {
     ['Maria da Conceição Baptista', 'Mª Conceicao Batista'],
     ['Café Américo de Sá', 'CAFE AMERICO SA'],
     ['Silva & Filhos, S.A.', 'Silva e Filhos'],
+    ['Silva & Cia, L.da', 'Silva e Companhia'],
+    ['Café Dois Irmãos', 'Café 2 Irmãos'],
+    ['Quiosque Sol II', 'Quiosque Sol 2'],
+    ['José Manuel Morais', 'JOSE M MORAES'],
+    ['Café Jardim', 'Café Jardin'],
   ])('when %s is respelt %s', (before, after) => {
     expect(keepsId({ name: before }, { name: after })).toBe(true);
   });
@@ -39,6 +44,9 @@ describe('a shop keeps its id', () => {
     [PHONE, { name: 'Pap. Souza', address: 'R. Sto. António nº 12 R/C', phone: '912000111' }],
     [{}, { address: 'Edifício Sol, Rua Santo António 12-A, Loja 3' }],
     [{}, { address: 'Centro Comercial do Castelo' }],
+    [{ address: 'Rua 25 de Abril, 3' }, { address: 'R. Vinte e Cinco de Abril, 3, 1.º' }],
+    [{ address: 'Rua 1.º de Maio, 3' }, { address: 'Rua Primeiro de Maio, 3, Loja 2' }],
+    [{ address: 'Rua Nova, 12 e 14' }, { address: 'Rua Nova, 12 a 14' }],
     [{}, { postcode: '1100-054' }],
     [{ postcode: '1100' }, { address: 'R. S. António 12' }],
     [{}, { municipality: 'Oeiras', locality: 'Algés' }],
@@ -68,6 +76,7 @@ describe('an id does not pass', () => {
     ['Quiosque Sol I', 'Quiosque Sol II'],
     ['Loja A3 (Porto/Braga)', 'Loja A3 (Braga/Porto)'],
     ['Quiosque 1', 'Quiosque 11'],
+    ['Café Dois Irmãos', 'Café 3 Irmãos'],
     ['Quiosque Sol A', 'Quiosque Sol B'],
     ['Café Fernando', 'Café Fernanda'],
     ['Café Maria', 'Café Marta'],

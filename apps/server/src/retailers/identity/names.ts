@@ -11,12 +11,13 @@ export interface Name {
 }
 
 const COMPANY_FORMS = wordSet('lda ld ltda limitada unipessoal unip soc sociedade');
-const PUBLIC_COMPANY = /(?:, ?S\.?| S\.) ?A\.?$/;
+/** "S.A." and "L.da", whose full stops would split them into other words. */
+const DOTTED_COMPANY_FORM = /(?:(?:, ?S\.?| S\.) ?A|\bL\.da)\.?$/i;
 
 const isTrade = (...spellings: Word[]): boolean => spellings.some(({ text }) => TRADES.has(text));
 
 export function readName(name: string): Name {
-  const all = wordsOf(name.replace(PUBLIC_COMPANY, '')).filter(
+  const all = wordsOf(name.replace(DOTTED_COMPANY_FORM, '')).filter(
     ({ text }) => !COMPANY_FORMS.has(text),
   );
   return {

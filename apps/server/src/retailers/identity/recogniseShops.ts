@@ -34,7 +34,6 @@ function traitsOf({ details, name, address }: Profile): string[] {
 }
 
 function findPairings(rows: ListedShop[], profiles: Profile<Shop>[]): Pairing[] {
-  if (!profiles.length) return [];
   const byWording = groupBy(profiles, ({ wordingKey }) => wordingKey);
   const byTrait = groupBy(profiles, traitsOf);
   return rows.flatMap((row) => {
@@ -74,8 +73,7 @@ export function recogniseShops(rows: ListedShop[], stored: Shop[]): Map<ListedSh
   const unmatched = [...storedByWording].flatMap(([wordingKey, shops]) =>
     shops.filter(({ id }) => !taken.has(id)).map((shop) => profileOf(shop, wordingKey)),
   );
-  const pairings = findPairings(reworded, unmatched);
-  for (const { row, id } of pairings.sort(surestFirst)) {
+  for (const { row, id } of findPairings(reworded, unmatched).sort(surestFirst)) {
     if (ids.has(row) || taken.has(id)) continue;
     ids.set(row, id);
     taken.add(id);

@@ -19,10 +19,8 @@ export const wordingKeyOf = (shop: Pick<Shop, 'name' | 'address' | 'postcode'>):
  */
 export function deriveId(wordingKey: string, taken: ReadonlySet<string>): string {
   for (let attempt = 0; ; attempt++) {
-    const id = hash('sha256', attempt ? `${wordingKey}|${attempt}` : wordingKey).slice(
-      0,
-      ID_LENGTH,
-    );
+    const seed = attempt ? `${wordingKey}|${attempt}` : wordingKey;
+    const id = hash('sha256', seed).slice(0, ID_LENGTH);
     if (!taken.has(id)) return id;
   }
 }

@@ -4,11 +4,13 @@ import { LRUCache } from 'lru-cache';
 
 import { wordSet } from '../wordSet';
 
+import { withDigits } from './numerals';
+
 export interface Word {
   text: string;
   /** Equal for spellings that read alike: Sousa and Souza, Vítor and Victor. */
   sound: string;
-  /** Written with a full stop or a raised letter, as an abbreviation is. */
+  /** Written with a full stop, a raised letter or no vowel, as an abbreviation is. */
   isShortened: boolean;
 }
 
@@ -17,16 +19,16 @@ export const LINK_WORDS = wordSet('a as o os e d de da do das dos');
 export const TRADES = wordSet(`
   papelaria tabacaria livraria quiosque cafe cafetaria pastelaria padaria confeitaria snack bar
   restaurante cervejaria mercearia minimercado supermercado bazar casa loja agencia`);
-const TITLES = wordSet('sao santa santo senhor senhora doutor dona dom');
+const TITLES = wordSet('sao santa santo senhor senhora doutor dona dom companhia');
 
-const ROMAN_NUMERAL = /^[ivx]+$/;
 const SPELLINGS: [RegExp, string][] = [
   [/ph/g, 'f'],
   [/ch/g, 'x'],
   [/(?<![ln])h|[cp](?=[ct])/g, ''],
   [/c(?=[eiy])|z/g, 's'],
   [/qu|k/g, 'c'],
-  [/y/g, 'i'],
+  [/y|(?<=a)e(?=s$)/g, 'i'],
+  [/(?<=[aeiou])m(?![aeioum])/g, 'n'],
   [/o/g, 'u'],
   [/([a-z])\1/g, '$1'],
 ];
@@ -39,32 +41,32 @@ export const isNumber = (text: string): boolean => /^\d/.test(text);
 function readWord(token: string): Word {
   const text = token.replace(/^0+(?=\d)|\W$/, '');
   const sound = SPELLINGS.reduce((spelt, rule) => spelt.replace(...rule), text) || text;
-  return {
-    text,
-    sound: ROMAN_NUMERAL.test(text) ? text : sound,
-    isShortened: !isNumber(text) && text !== token,
-  };
+  const isShortened = !isNumber(text) && (text !== token || !/[aeiouy]/.test(text));
+  return { text, sound, isShortened };
 }
 
 /** A list uses the same few thousand words over and over. */
 const KNOWN_WORDS = new LRUCache<string, Word>({ max: 20_000, memoMethod: readWord });
 
 export const wordsOf = (written: string): Word[] =>
-  (fold(written).match(/[a-z]+[.ªº]?|\d+/g) ?? []).map((token) => KNOWN_WORDS.memo(token));
+  (withDigits(fold(written)).match(/[a-z]+[.ªº]?|\d+/g) ?? []).map((token) =>
+    KNOWN_WORDS.memo(token),
+  );
 
 /** "Pap" for Papelaria, "Mª" for Maria. Without its mark, "Mar" is a word of its own. */
 function abbreviates(short: Word, { text }: Word): boolean {
+  if (short.text[0] !== text[0] || TRADES.has(short.text)) return false;
   if (!short.isShortened && !TRADES.has(text) && !TITLES.has(text)) return false;
   let found = 0;
   for (const letter of text) if (letter === short.text[found]) found++;
-  return found === short.text.length && short.text[0] === text[0] && !TRADES.has(short.text);
+  return found === short.text.length;
 }
 
 const sortedLetters = (text: string): string => [...text].sort().join('');
 
 function isTypo({ sound: a }: Word, { sound: b }: Word): boolean {
   const length = Math.max(a.length, b.length);
-  if (length < SHORTEST_WITH_SLIPPED_LETTER) return false;
+  if (a[0] !== b[0] || length < SHORTEST_WITH_SLIPPED_LETTER) return false;
   const edits = distance(a, b);
   if (edits === 2) return sortedLetters(a) === sortedLetters(b);
   if (edits !== 1) return false;
@@ -75,10 +77,7 @@ function isTypo({ sound: a }: Word, { sound: b }: Word): boolean {
 const soundAlike = (a: Word, b: Word): boolean => a.sound === b.sound;
 
 const isVariant = (a: Word, b: Word): boolean =>
-  a.sound[0] === b.sound[0] &&
-  !isNumber(a.text) &&
-  !(ROMAN_NUMERAL.test(a.text) && ROMAN_NUMERAL.test(b.text)) &&
-  (abbreviates(a, b) || abbreviates(b, a) || isTypo(a, b));
+  !isNumber(a.text) && (abbreviates(a, b) || abbreviates(b, a) || isTypo(a, b));
 
 export const areSameWord = (a: Word, b: Word): boolean => soundAlike(a, b) || isVariant(a, b);
 
