@@ -40,6 +40,16 @@ describe('the municipality', () => {
   ])('%s', (_, municipality, position, code) => {
     expect(cleanOne({ municipality, ...position }).municipalityCode).toBe(code);
   });
+
+  test.each([
+    [{ municipality: 'Porto', ...IN_LISBON }, 'moved from Porto to Lisboa'],
+    [{ municipality: 'Porto' }, 'kept in Porto, although postcode 1100-053 is in Lisboa'],
+    [{ municipality: 'Alfama' }, '"Alfama" is no municipality; its postcode is in Lisboa'],
+  ])('of %j gets a note', (fields, note) => {
+    expect(clean([row(fields)]).warnings).toMatchObject([
+      { reason: expect.stringContaining(note) },
+    ]);
+  });
 });
 
 describe("the source's coordinates", () => {

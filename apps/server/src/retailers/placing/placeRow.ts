@@ -36,12 +36,15 @@ function settleMunicipality(
   point: Point | undefined,
   warn: Warn,
 ): MunicipalitySeat | undefined {
-  if (stated && (!point || isNearSeat(point, stated))) return stated;
+  if (stated && point && isNearSeat(point, stated)) return stated;
   const postal = municipalityOfPostcode(postcode, locality);
-  if (!stated || !postal || !point) return stated ?? postal;
-  if (isNearSeat(postal, stated) || !isNearSeat(point, postal)) return stated;
-  warn(`listed under ${stated.name}, but its coordinates and postcode are in ${postal.name}`);
-  return postal;
+  if (!stated || !postal || isNearSeat(postal, stated)) return stated ?? postal;
+  if (point && isNearSeat(point, postal)) {
+    warn(`moved from ${stated.name} to ${postal.name}, where its coordinates and postcode are`);
+    return postal;
+  }
+  warn(`kept in ${stated.name}, although postcode ${postcode} is in ${postal.name}`);
+  return stated;
 }
 
 /** Nothing when the municipality is unknown. */
@@ -56,6 +59,8 @@ export function placeRow(
   const stated = statedMunicipality(fields, postcode);
   const seat = settleMunicipality(stated, address, point, warn);
   if (!seat) return undefined;
+  const written = tidyText(fields.municipalityCode ?? fields.municipality);
+  if (written && !stated) warn(`"${written}" is no municipality; its postcode is in ${seat.name}`);
 
   if (point && isNearSeat(point, seat)) {
     // An export of our own API says which of its positions were only placed.

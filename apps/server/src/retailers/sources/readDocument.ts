@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
 import { describeError } from '../../describeError';
 import { createPoliteClient } from '../../http/politeClient';
@@ -36,7 +37,9 @@ export async function readDocument<Content>(
     return await read(bytes);
   } catch (error) {
     const isMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
-    const reason = isMissing ? `${address.location} does not exist.` : describeError(error);
+    const reason = isMissing
+      ? `${resolve(address.location)} does not exist.`
+      : describeError(error);
     throw new Refusal(`Cannot read ${label}: ${reason}`, { cause: error });
   }
 }

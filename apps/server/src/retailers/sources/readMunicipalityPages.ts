@@ -68,5 +68,8 @@ export async function readMunicipalityPages(
     // The site rests for as long as it worked, so one that struggles is asked less often.
     await sleep(Math.min(Date.now() - askedAt, LONGEST_REST_MS));
   }
+  if (list.failedPages.length === MUNICIPALITY_SEATS.length) {
+    throw new Refusal(`No page could be read, so nothing changed. ${list.failedPages[0]?.reason}`);
+  }
   return list;
 }

@@ -1,5 +1,5 @@
 import { truncateSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, resolve } from 'node:path';
 
 import { encode } from 'iconv-lite';
 
@@ -24,7 +24,7 @@ test('with no source, the job says so and loads nothing', async () => {
 
 test('a missing, empty or oversized file is refused with the cause', async () => {
   const file = save('list.csv', '');
-  await expect(run(`${file}.old`)).rejects.toThrow('list.csv.old does not exist');
+  await expect(run('gone.csv')).rejects.toThrow(`${resolve('gone.csv')} does not exist`);
   await expect(run(file, { allowRemovals: true })).rejects.toThrow('it is empty');
   truncateSync(file, MAX_FILE_BYTES + 1);
   await expect(run(file)).rejects.toThrow('passes the limit of 50 MB');
@@ -104,9 +104,10 @@ describe('a URL with placeholders', () => {
     const now = Date.now();
     jest.spyOn(Date, 'now').mockImplementation(() => now + (refuse.mock.calls.length ? 60_000 : 0));
 
-    const report = await run(`${await serve(refuse)}/{municipality}`, { allowRemovals: true });
+    const running = run(`${await serve(refuse)}/{municipality}`, { allowRemovals: true });
+    await expect(running).rejects.toThrow(/No page could be read.*status 403/);
     expect(refuse).toHaveBeenCalledTimes(10);
-    expect(report).toMatchObject({ ok: false, counts: { deactivated: 0 } });
+    expect((await stored()).filter(({ active }) => !active)).toEqual([]);
   });
 
   test('must name the municipality', async () => {
