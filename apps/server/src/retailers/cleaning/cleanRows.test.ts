@@ -6,6 +6,7 @@ test.each([
   ['LG. DR. SOUSA, EN 125 KM 3', 'Lg. Dr. Sousa, EN 125 Km 3'],
   ['LOJA CTT DE MONTEMOR-O-NOVO', 'Loja CTT de Montemor-o-Novo'],
   ['SNACK-BAR O PESCADOR', 'Snack-Bar O Pescador'],
+  ['R.DA PRATA, nº 5 r/c', 'R.da Prata, nº 5 r/c'],
   ['DA VINCI', 'Da Vinci'],
   ['PETER´S', "Peter's"],
   ['Quiosque ABC do Zé', 'Quiosque ABC do Zé'],

@@ -37,7 +37,7 @@ function readWording(fields: ListRow['fields']): Clues & { locality: string } {
 
 /** The official name restores the accents that capitals often lack. */
 const spellLocality = (locality: string, seatName: string): string =>
-  locality !== seatName && fold(locality) === fold(seatName) ? seatName : locality;
+  fold(locality) === fold(seatName) ? seatName : locality;
 
 function cleanRow(
   row: ListRow,
@@ -57,7 +57,8 @@ function cleanRow(
   if (fault) return refuse(fault);
   const place = placeRow(fields, wording, postcodes, warn);
   if (!place) return refuse(`no known municipality, and postcode ${postcode} names none`);
-  if (!phone && tidyText(fields.phone)) warn('no callable number in its phone cell');
+  if (!phone && tidyText(fields.phone))
+    warn('loaded without a phone: its number is a fax, a premium line or invalid');
 
   const { seat, point, precision } = place;
   const details = {

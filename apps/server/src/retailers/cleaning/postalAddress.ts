@@ -12,11 +12,6 @@ const UNKNOWN_STREET = '000';
 /** Whether the postcode names a street, and not only a town. */
 export const isFullPostcode = (postcode: string): boolean => !postcode.endsWith(UNKNOWN_STREET);
 
-export function readPostcode(text: string): { postcode: string; locality: string } | undefined {
-  const [, prefix, ending = UNKNOWN_STREET, locality = ''] = POSTCODE_CELL.exec(text) ?? [];
-  return prefix ? { postcode: `${prefix}-${ending}`, locality } : undefined;
-}
-
 export interface PostalAddress {
   address: string;
   /** Empty when it is missing or invalid. */
@@ -35,12 +30,12 @@ function splitStreetAndPostcode(fields: ListRow['fields']): [street: string, pos
 }
 
 export function readPostalAddress(fields: ListRow['fields']): PostalAddress {
-  const [street, writtenPostcode] = splitStreetAndPostcode(fields);
-  const { postcode = '', locality = '' } = readPostcode(writtenPostcode) ?? {};
+  const [street, postcode] = splitStreetAndPostcode(fields);
+  const [, prefix, ending = UNKNOWN_STREET, locality = ''] = POSTCODE_CELL.exec(postcode) ?? [];
   const door = tidyText(fields.door);
   return {
     address: readableCase(street && door ? `${street}, ${door}` : street),
-    postcode,
+    postcode: prefix ? `${prefix}-${ending}` : '',
     locality: readableCase(tidyAddress(fields.locality ?? '') || locality),
   };
 }

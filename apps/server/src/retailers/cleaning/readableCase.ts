@@ -9,6 +9,8 @@ const VOWELLESS_ABBREVIATIONS = wordSet(
   'DR SR ST LG LT LJ KM PÇ PC PR PCT TV TRV CÇ BC BL BR DT QT LD',
 );
 const ROMAN_NUMERAL = /^X{0,3}(?:IX|IV|V?I{0,3})$/;
+/** Typed in small letters even in a list of capitals. */
+const DOOR_MARKS = /\bn\.?[º°]|\b(?:r\/c|s\/n)\b/g;
 const NO_VOWEL = /^[B-DF-HJ-NP-TV-XZÇ]+$/;
 
 const capitalised = (word: string): string => word.charAt(0) + word.slice(1).toLowerCase();
@@ -23,7 +25,7 @@ function isLink(word: string, before: string, after: string): boolean {
   if (before.endsWith('-') && after.startsWith('-'))
     return ARTICLES.has(word) || PARTICLES.has(word);
   if (word === 's') return before.endsWith("'");
-  if (!/[\p{L}\d.] $/u.test(before)) return false;
+  if (!/[\p{L}\d.] $|\.$/u.test(before)) return false;
   if (word === 'd') return after.startsWith("'");
   return (word === 'e' || PARTICLES.has(word)) && after.startsWith(' ');
 }
@@ -31,7 +33,7 @@ function isLink(word: string, before: string, after: string): boolean {
 /** Rewrites text that is all in capitals. Mixed case is its author's choice, and stays. */
 export function readableCase(written: string): string {
   const text = written.replace(/[´`’]/g, "'");
-  if (/\p{Ll}/u.test(text)) return text;
+  if (/\p{Ll}/u.test(text.replace(DOOR_MARKS, ''))) return text;
   return text.replace(WORD, (word, at: number) => {
     const lowered = word.toLowerCase();
     const before = text.slice(Math.max(0, at - 2), at);
