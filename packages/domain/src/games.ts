@@ -27,6 +27,9 @@ export type KeyShape =
   | { kind: 'digits'; count: number }
   | { kind: 'signs'; atLeast: number; signs: readonly string[] };
 
+/** Stands for the sign of a cancelled match, which is right for every bet. */
+export const CANCELLED_MATCH = '*';
+
 export interface Tier {
   /** The value of `PrizeTier.tier`. */
   id: string;

@@ -1,7 +1,5 @@
 import type { Favourite } from '@sorte-perto/domain/player';
 
-import { isSecondTap } from '@/utils/isSecondTap';
-
 import { useRuntime } from './useRuntime';
 import { useWording } from './useWording';
 
@@ -10,7 +8,7 @@ export function useRemoveFavourite(): (favourite: Favourite) => Promise<void> {
   const { favourites, toasts } = useRuntime();
   const { t } = useWording();
   return async (favourite) => {
-    if (isSecondTap() || !(await favourites.remove(favourite.retailerId))) return;
+    if (!(await favourites.remove(favourite.retailerId))) return;
     toasts.show({ message: t('favourites.removed'), undo: () => favourites.restore(favourite) });
   };
 }

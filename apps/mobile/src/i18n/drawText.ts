@@ -1,7 +1,7 @@
 import { drawDayFrom } from '@sorte-perto/domain/calendar';
 import { addDays } from '@sorte-perto/domain/days';
 import type { Draw, DrawnKey, PrizeTier } from '@sorte-perto/domain/draw';
-import { GAMES, type GameId } from '@sorte-perto/domain/games';
+import { CANCELLED_MATCH, GAMES, type GameId } from '@sorte-perto/domain/games';
 
 import type { Wording } from './wording';
 
@@ -24,8 +24,12 @@ export function keyText(game: GameId, { numbers, extras }: DrawnKey): string {
     .join(' + ');
 }
 
+export const spokenSign = ({ t }: Wording, sign: string): string =>
+  sign === CANCELLED_MATCH ? t('results.cancelled') : sign;
+
 /** A key as one sentence, for screen readers. */
-export function spokenKey({ t, list }: Wording, game: GameId, key: DrawnKey): string {
+export function spokenKey(wording: Wording, game: GameId, key: DrawnKey): string {
+  const { t, list } = wording;
   const shape = GAMES[game].key;
   const parts =
     shape.kind === 'balls'
@@ -42,7 +46,10 @@ export function spokenKey({ t, list }: Wording, game: GameId, key: DrawnKey): st
         ];
   return parts
     .filter(({ values }) => values.length > 0)
-    .map(({ name, values }) => `${name}: ${list(values.map(String))}`)
+    .map(
+      ({ name, values }) =>
+        `${name}: ${list(values.map((value) => spokenSign(wording, `${value}`)))}`,
+    )
     .join('; ');
 }
 
@@ -94,6 +101,9 @@ export function sharedDrawText(wording: Wording, draw: Draw): string {
   return [
     drawHeading(wording, draw),
     keyText(draw.game, draw),
+    ...([...draw.numbers, ...draw.extras].includes(CANCELLED_MATCH)
+      ? [`${CANCELLED_MATCH} ${t('results.cancelled')}`]
+      : []),
     ...(draw.correctedAt ? [t('results.corrected')] : []),
     factText(jackpotFact(wording, draw)),
     '',

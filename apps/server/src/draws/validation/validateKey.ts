@@ -1,5 +1,11 @@
 import { ballText, type DrawnKey } from '@sorte-perto/domain/draw';
-import { GAMES, type BallSet, type GameId, type KeyShape } from '@sorte-perto/domain/games';
+import {
+  CANCELLED_MATCH,
+  GAMES,
+  type BallSet,
+  type GameId,
+  type KeyShape,
+} from '@sorte-perto/domain/games';
 
 import { Refusal } from '../../Refusal';
 import { quoted } from '../quoted';
@@ -7,8 +13,6 @@ import { quoted } from '../quoted';
 type Shape<Kind> = Extract<KeyShape, { kind: Kind }>;
 
 const EXTRA_NAMES = { star: 'star', lucky: 'lucky number' };
-/** A cancelled match, right for every bet. How a page shows one is unknown, so it is imported. */
-const CANCELLED = '*';
 
 function validBalls(texts: string[], { count, highest }: BallSet, name: string): string[] {
   if (texts.length !== count) {
@@ -47,7 +51,7 @@ function validSigns({ numbers, extras }: DrawnKey, { atLeast, signs }: Shape<'si
   }
   if (extras.length > 1) throw new Refusal(`expected one Super 14 result, found ${extras.length}`);
   const all = [...numbers, ...extras];
-  const unknown = all.find((sign) => sign !== CANCELLED && !signs.includes(sign));
+  const unknown = all.find((sign) => sign !== CANCELLED_MATCH && !signs.includes(sign));
   if (unknown !== undefined) {
     throw new Refusal(`the result ${quoted(unknown)} is not one of ${signs.join(', ')}`);
   }

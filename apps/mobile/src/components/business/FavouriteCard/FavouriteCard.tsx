@@ -19,6 +19,7 @@ import { useCatalog } from '@/hooks/useStored';
 import { useWording } from '@/hooks/useWording';
 import { distanceTo } from '@/i18n/retailerText';
 import { radius, space, themedStyles } from '@/theme';
+import { isSecondTap } from '@/utils/isSecondTap';
 
 interface FavouriteCardProps {
   favourite: Favourite;
@@ -84,7 +85,7 @@ export function FavouriteCard({ favourite, fix }: FavouriteCardProps): ReactNode
             icon="delete-outline"
             look="plain"
             compact
-            onPress={() => remove(favourite)}
+            onPress={() => isSecondTap() || remove(favourite)}
           />
         </Spread>
       </Card>

@@ -1,5 +1,5 @@
 import type { Draw } from '@sorte-perto/domain/draw';
-import { GAMES } from '@sorte-perto/domain/games';
+import { CANCELLED_MATCH, GAMES } from '@sorte-perto/domain/games';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
+import { spokenSign } from '@/i18n/drawText';
 import { space, themedStyles } from '@/theme';
 
 import { Token } from '../KeyFigure';
@@ -14,7 +15,8 @@ import { Token } from '../KeyFigure';
 /** The slip of a game of matches: each fixture with its 1, X and 2. Nothing for other games. */
 export function MatchGrid({ draw }: { draw: Draw }): ReactNode {
   const styles = useStyles();
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const shape = GAMES[draw.game].key;
   if (shape.kind !== 'signs') return null;
 
@@ -33,11 +35,12 @@ export function MatchGrid({ draw }: { draw: Draw }): ReactNode {
             key={index}
             accessible
             role="img"
-            aria-label={`${nameOf(index)}: ${result}`}
+            aria-label={`${nameOf(index)}: ${spokenSign(wording, result)}`}
             style={styles.row}
           >
             <Text variant="small" style={styles.fixture}>
               {nameOf(index)}
+              {result === CANCELLED_MATCH && ` (${t('results.cancelled')})`}
             </Text>
             <View style={styles.signs}>
               {shape.signs.map((sign) => (
@@ -46,7 +49,7 @@ export function MatchGrid({ draw }: { draw: Draw }): ReactNode {
                   game={draw.game}
                   shape="sign"
                   text={sign}
-                  isMatch={sign === result ? undefined : false}
+                  isMatch={[sign, CANCELLED_MATCH].includes(result) ? undefined : false}
                 />
               ))}
             </View>
