@@ -34,6 +34,12 @@ body {
   min-height: 0;
 }
 
+/* As on a phone, a covered screen keeps its size. With none, its list would draw every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #ribbon {
   display: flex;
   align-items: center;

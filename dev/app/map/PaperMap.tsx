@@ -30,7 +30,7 @@ export function PaperMap(props: MapSurfaceProps): ReactNode {
 
   const mount = useCallback((element: HTMLDivElement) => {
     let created: Map | undefined;
-    // A screen under another has no size yet, and Leaflet needs one.
+    // Leaflet needs a size, which the element gets only with layout.
     const resizing = new ResizeObserver(() => {
       if (element.clientHeight === 0) return;
       if (created) return void created.invalidateSize();

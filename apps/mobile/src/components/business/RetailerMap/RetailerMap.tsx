@@ -1,7 +1,7 @@
 import type { Point } from '@sorte-perto/domain/distance';
 import type { Bounds } from '@sorte-perto/domain/territory';
 import { router, useIsFocused } from 'expo-router';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, startTransition, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyPage } from '@/components/feedback/EmptyPage';
@@ -84,7 +84,7 @@ const MarkedMap = memo(function MarkedMap(props: RetailerMapProps): ReactNode {
           onClusterPress: openCluster,
           onCalloutPress: (pin) => router.navigate(paths.retailer(catalog.at(pin.rows[0]!).id)),
           onViewChange(next) {
-            setView(next);
+            startTransition(() => setView(next));
             onViewChange?.(next);
           },
         }}
