@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_ONLY = 'supercluster|kdbush|geokdbush|flatqueue|tinyqueue';
@@ -25,6 +27,8 @@ const ADAPTER_TESTS = '<rootDir>/adapters/**/*.test.{ts,tsx}';
 
 module.exports = {
   testTimeout: 60_000,
+  // More would use up PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { paths } from '@/config/paths';
+import { goToTab } from '@/utils/navigation';
 
 import { useRuntime } from './useRuntime';
 
-/** Navigating to a tab from a screen above the tabs would stack a second set of them. */
-function open(path: string): void {
-  if (path === paths.results && router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
-}
+const open = (path: string): void =>
+  path === paths.results ? goToTab(path) : router.navigate(path);
 
 /** Opens the screen that a tapped notification is about. */
 export function useAlertTaps(): void {

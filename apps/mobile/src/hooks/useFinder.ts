@@ -14,9 +14,9 @@ const NEAREST_COUNT = 20;
 const NEAREST_IN_VIEW = 5;
 const MUNICIPALITIES_OFFERED = 2;
 
-export type Listing =
-  | { kind: 'nearest'; rows: Row[]; origin: Point | Fix }
-  | { kind: 'search'; rows: Row[]; municipalities: Municipality[] };
+export type Listing = { rows: Row[]; game: SoldGameId | null } & (
+  { kind: 'nearest'; origin: Point | Fix } | { kind: 'search'; municipalities: Municipality[] }
+);
 
 export interface Finder {
   /** The retailers that the search and the game filter leave. */
@@ -41,12 +41,22 @@ export function useFinder(catalog: Catalog, query: string): Finder {
   const listing = useMemo((): Listing | null => {
     if (query.trim()) {
       const municipalities = catalog.search.municipalities(query).slice(0, MUNICIPALITIES_OFFERED);
-      return { kind: 'search', rows: catalog.search.retailers(query, selling), municipalities };
+      return {
+        kind: 'search',
+        game,
+        rows: catalog.search.retailers(query, selling),
+        municipalities,
+      };
     }
     return (
-      origin && { kind: 'nearest', rows: catalog.nearest(origin, NEAREST_COUNT, selling), origin }
+      origin && {
+        kind: 'nearest',
+        game,
+        rows: catalog.nearest(origin, NEAREST_COUNT, selling),
+        origin,
+      }
     );
-  }, [catalog, query, origin, selling]);
+  }, [catalog, query, origin, game, selling]);
   const rows = listing?.kind === 'search' ? listing.rows : selling;
 
   return {

@@ -19,7 +19,7 @@ import {
   withGame,
   type KeyFormValues,
 } from '@/services/keys/keyForm';
-import { goBack } from '@/utils/goBack';
+import { goBack } from '@/utils/navigation';
 
 import { useRuntime } from './useRuntime';
 import { useDraws } from './useStored';

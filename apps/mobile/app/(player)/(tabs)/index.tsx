@@ -12,7 +12,6 @@ import { RetailersMissing } from '@/components/business/RetailersMissing';
 import { SearchBox, type SearchBoxHandle } from '@/components/business/SearchBox';
 import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
 import { paths } from '@/config/paths';
 import { useFinder } from '@/hooks/useFinder';
 import { useFix } from '@/hooks/useFix';
@@ -28,7 +27,7 @@ function Finder({ catalog }: { catalog: Catalog }): ReactNode {
   const { t } = useWording();
   const [query, setQuery] = useState('');
   const finder = useFinder(catalog, query);
-  const { listing, rows, focus, game } = finder;
+  const { listing, rows, focus } = finder;
   const fix = useFix();
   const locator = useLocator();
   const searchBox = useRef<SearchBoxHandle>(null);
@@ -78,17 +77,8 @@ function Finder({ catalog }: { catalog: Catalog }): ReactNode {
             {...{ catalog, listing, fix }}
             height={sheetHeight}
             onClose={() => listNearest(null)}
-          >
-            {game && (
-              <Button
-                label={t('map.onlySelling', { game: t(`games.${game}`) })}
-                icon="filter-variant-remove"
-                look="tonal"
-                compact
-                onPress={() => finder.setGame(null)}
-              />
-            )}
-          </FinderSheet>
+            onShowAllGames={() => finder.setGame(null)}
+          />
         )}
       </View>
     </Screen>

@@ -7,6 +7,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from '
 import { View } from 'react-native';
 
 import { SheetTitle } from '@/components/layout/SheetTitle';
+import { Button } from '@/components/ui/Button';
 import { Hairline } from '@/components/ui/Hairline';
 import type { Listing } from '@/hooks/useFinder';
 import { useWording } from '@/hooks/useWording';
@@ -27,8 +28,7 @@ interface FinderSheetProps {
   listing: Listing;
   fix: Point | null;
   height: number;
-  /** Stands above the list. */
-  children: ReactNode;
+  onShowAllGames: () => void;
   onClose: () => void;
 }
 
@@ -48,16 +48,11 @@ function Handle(): ReactNode {
   );
 }
 
-export function FinderSheet({
-  catalog,
-  listing,
-  fix,
-  height,
-  children,
-  onClose,
-}: FinderSheetProps): ReactNode {
+export function FinderSheet(props: FinderSheetProps): ReactNode {
+  const { catalog, listing, fix, height, onShowAllGames, onClose } = props;
   const styles = useStyles();
   const wording = useWording();
+  const { t } = wording;
   const [reached, setReached] = useState({ listing, count: PAGE_SIZE });
   const count = reached.listing === listing ? reached.count : PAGE_SIZE;
   const origin = listing.kind === 'nearest' ? listing.origin : fix;
@@ -91,7 +86,15 @@ export function FinderSheet({
         renderItem={({ item }) => <RetailerRow catalog={catalog} row={item} origin={origin} />}
         ListHeaderComponent={
           <>
-            {children}
+            {listing.game && (
+              <Button
+                label={t('map.onlySelling', { game: t(`games.${listing.game}`) })}
+                icon="filter-variant-remove"
+                look="tonal"
+                compact
+                onPress={onShowAllGames}
+              />
+            )}
             <ListingIntro catalog={catalog} listing={listing} />
           </>
         }

@@ -13,7 +13,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useDraws } from '@/hooks/useStored';
 import { useWording } from '@/hooks/useWording';
 import { keyName, keyTerms } from '@/i18n/outcomeText';
-import { goBack } from '@/utils/goBack';
+import { goBack } from '@/utils/navigation';
 
 import { KeyFigure } from '../KeyFigure';
 

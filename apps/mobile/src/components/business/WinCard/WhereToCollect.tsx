@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Hairline } from '@/components/ui/Hairline';
-import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocator } from '@/hooks/useLocator';
@@ -12,25 +11,26 @@ import { useCatalog } from '@/hooks/useStored';
 import { useWording } from '@/hooks/useWording';
 import { isFarFromPortugal } from '@/services/map/bounds';
 
+import { LocationBanner } from '../LocationBanner';
 import { RetailerRow } from '../RetailerRow';
 
 function NearestRetailer({ fix }: { fix: Point | null }): ReactNode {
   const { t } = useWording();
   const catalog = useCatalog();
-  const { problem, isBusy, locate } = useLocator();
+  const locator = useLocator();
   if (!catalog?.rows.length) return null;
 
   if (!fix || isFarFromPortugal(fix)) {
     return (
       <>
-        {problem && <Hint>{t(`location.${problem}`)}</Hint>}
+        <LocationBanner locator={locator} />
         <Button
           label={t('wins.findNearest')}
           icon="crosshairs-gps"
           look="outlined"
           compact
-          busy={isBusy}
-          onPress={locate}
+          busy={locator.isBusy}
+          onPress={locator.locate}
         />
       </>
     );

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/hooks/useWording';
 import { space, themedStyles, TOUCH_TARGET } from '@/theme';
-import { goBack } from '@/utils/goBack';
+import { goBack } from '@/utils/navigation';
 
 import { Spread } from '../Spread';
 

@@ -36,7 +36,7 @@ export function Screen({ banner, footer, children, ...masthead }: ScreenProps): 
 const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // With very large text, banners scroll rather than take the whole screen.
-  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   content: { flex: 1, overflow: 'hidden' },
   footer: {
     paddingHorizontal: space.page,
