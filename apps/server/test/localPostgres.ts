@@ -18,7 +18,9 @@ export function databaseUrl(name: string): string {
 }
 
 async function onServer(work: (db: Database) => Promise<unknown>): Promise<void> {
-  const db = await connect(databaseUrl('postgres'));
+  const db = await connect(databaseUrl('postgres')).catch(({ message }) => {
+    throw new Error(`${message}. Start it, or set PGUSER and PGPASSWORD, or DATABASE_URL.`);
+  });
   try {
     await work(db);
   } finally {
