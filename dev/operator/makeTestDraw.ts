@@ -1,7 +1,7 @@
 import { lisbonDay } from '@sorte-perto/domain/days';
+import { ordinalOf } from '@sorte-perto/domain/draw';
 import type { GameId } from '@sorte-perto/domain/games';
 import type { Database } from '@sorte-perto/server/database/connect';
-import { ordinalOf } from '@sorte-perto/server/draws/drawNumber';
 import { listStored } from '@sorte-perto/server/draws/standing';
 
 import { madeUpDraw, type MadeUpDraw } from './madeUpDraws';

@@ -1,5 +1,4 @@
-import type { PrizeTier } from '@sorte-perto/domain/draw';
-import { ordinalOf, yearOf } from '@sorte-perto/server/draws/drawNumber';
+import { ordinalOf, yearOf, type PrizeTier } from '@sorte-perto/domain/draw';
 
 import type { MadeUpDraw } from './madeUpDraws';
 import { countWording, drawLabel, drawWord, eurosWording, keyWording, tierLabels } from './wording';

@@ -38,10 +38,15 @@ export type DrawnKey = Pick<Draw, 'numbers' | 'extras'>;
 /** Balls are stored as two digits, so that they sort and compare as text. */
 export const ballText = (ball: number | string): string => String(ball).padStart(2, '0');
 
+/** The 36 of `036/2024`. */
+export const ordinalOf = (drawNumber: string): number => parseInt(drawNumber, 10);
+
+export const yearOf = (drawNumber: string): number => Number(drawNumber.slice(-4));
+
 type Dated = Pick<Draw, 'drawDate' | 'drawNumber'>;
 
 /** By date, because draw numbers start again each year. */
 export function newestFirst(a: Dated, b: Dated): number {
   if (a.drawDate !== b.drawDate) return a.drawDate < b.drawDate ? 1 : -1;
-  return parseInt(b.drawNumber, 10) - parseInt(a.drawNumber, 10);
+  return ordinalOf(b.drawNumber) - ordinalOf(a.drawNumber);
 }

@@ -1,6 +1,6 @@
 import { historyStart, isDrawDay, lastClosedDay } from './calendar';
 import { addDays, lisbonDay, weekdayOf, type Day } from './days';
-import type { Draw } from './draw';
+import { ordinalOf, yearOf, type Draw } from './draw';
 import { comparePlain } from './fold';
 import { GAMES, type GameId } from './games';
 
@@ -54,7 +54,7 @@ export function lacksExtraDraw(slots: DrawSlot[], from: Day, until: Day): boolea
   return slots.some(({ draw: later }, index) => {
     const earlier = slots[index + 1]?.draw;
     if (!later || !earlier || later.drawDate <= from || earlier.drawDate >= until) return false;
-    const isSameYear = later.drawNumber.endsWith(earlier.drawNumber.slice(-4));
-    return parseInt(later.drawNumber, 10) > (isSameYear ? parseInt(earlier.drawNumber, 10) : 0) + 1;
+    const isSameYear = yearOf(later.drawNumber) === yearOf(earlier.drawNumber);
+    return ordinalOf(later.drawNumber) > (isSameYear ? ordinalOf(earlier.drawNumber) : 0) + 1;
   });
 }

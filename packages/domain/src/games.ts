@@ -30,6 +30,8 @@ export type KeyShape =
 /** Stands for the sign of a cancelled match, which is right for every bet. */
 export const CANCELLED_MATCH = '*';
 
+export const SUPER_14_TIER = 'super14';
+
 export interface Tier {
   /** The value of `PrizeTier.tier`. */
   id: string;
@@ -113,7 +115,7 @@ export const GAMES: Readonly<Record<GameId, Game>> = {
   },
   totobola: {
     key: { kind: 'signs', atLeast: 13, signs: ['1', 'X', '2'] },
-    tiers: [{ id: 'super14' }, ...ranked(3)],
+    tiers: [{ id: SUPER_14_TIER }, ...ranked(3)],
     calendar: { kind: 'irregular', weekdays: [Weekday.sunday] },
     rollsOver: true,
   },

@@ -1,7 +1,7 @@
 import { drawDayFrom } from '@sorte-perto/domain/calendar';
 import { addDays } from '@sorte-perto/domain/days';
 import type { Draw, DrawnKey, PrizeTier } from '@sorte-perto/domain/draw';
-import { CANCELLED_MATCH, GAMES, type GameId } from '@sorte-perto/domain/games';
+import { CANCELLED_MATCH, GAMES, SUPER_14_TIER, type GameId } from '@sorte-perto/domain/games';
 
 import type { Wording } from './wording';
 
@@ -62,7 +62,7 @@ export function tierName({ t, ordinal }: Wording, game: GameId, tierId: string):
   const { key: shape, tiers } = GAMES[game];
   const tier = tiers.find(({ id }) => id === tierId);
   if (!tier) return tierId;
-  if (tierId === 'super14') return t('keyParts.super14');
+  if (tierId === SUPER_14_TIER) return t('keyParts.super14');
   if (!tier.hits || shape.kind !== 'balls') return t('tiers.ranked', { rank: ordinal(+tierId) });
   const { numbers, extras } = tier.hits;
   const extrasName = (count: number): string =>

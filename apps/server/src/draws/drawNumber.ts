@@ -1,12 +1,9 @@
+import { ordinalOf, yearOf } from '@sorte-perto/domain/draw';
 import { GAMES, type GameId } from '@sorte-perto/domain/games';
 
 /** What identifies a draw, however it arrives. */
 export const drawName = ({ game, drawNumber }: { game: string; drawNumber: string }): string =>
   `${game} ${drawNumber}`;
-
-export const ordinalOf = (drawNumber: string): number => parseInt(drawNumber, 10);
-
-export const yearOf = (drawNumber: string): number => Number(drawNumber.slice(-4));
 
 export const highestNumberFirst = (a: string, b: string): number =>
   yearOf(b) - yearOf(a) || ordinalOf(b) - ordinalOf(a);

@@ -1,5 +1,5 @@
 import { overdueDrawDay } from '@sorte-perto/domain/calendar';
-import { daysBetween, lisbonDay } from '@sorte-perto/domain/days';
+import { daysBetween, HOUR_MS, lisbonDay } from '@sorte-perto/domain/days';
 import { GAME_IDS, GAMES } from '@sorte-perto/domain/games';
 import { lastClaimDay } from '@sorte-perto/domain/payout';
 
@@ -13,7 +13,6 @@ import { CHASE_DAYS } from './schedule';
 import { workerHeartbeat } from './tables';
 
 const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** The worker beats every minute. */
 const LONGEST_SILENCE_MS = 5 * MINUTE_MS;
 /** Covers a slow run, and the day of 25 hours when the clocks go back. */

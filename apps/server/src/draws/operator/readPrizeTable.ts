@@ -1,9 +1,9 @@
 import type { DrawnKey, PrizeTier } from '@sorte-perto/domain/draw';
-import { GAMES } from '@sorte-perto/domain/games';
+import { GAMES, SUPER_14_TIER } from '@sorte-perto/domain/games';
 
 import { Refusal } from '../../Refusal';
 import { quoted } from '../quoted';
-import { looksLikeTier, spelledTier, SUPER_14_TIER } from '../validation/tierSpellings';
+import { looksLikeTier, spelledTier } from '../validation/tierSpellings';
 
 import { hasFigure, readCount, readEuros, withoutMarks } from './figures';
 import { isWhole, rowsOf, textOf, type Page, type Row } from './markup';

@@ -1,8 +1,8 @@
+import { ordinalOf, yearOf } from '@sorte-perto/domain/draw';
 import { GAME_IDS } from '@sorte-perto/domain/games';
 import { sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/connect';
-import { ordinalOf, yearOf } from '../drawNumber';
 import { draws } from '../tables';
 import type { ValidDraw } from '../validation/validateDraw';
 

@@ -1,9 +1,10 @@
 import { drawDayUpTo } from '@sorte-perto/domain/calendar';
 import { addDays } from '@sorte-perto/domain/days';
-import { newestFirst } from '@sorte-perto/domain/draw';
+import { newestFirst, ordinalOf, yearOf } from '@sorte-perto/domain/draw';
 import { GAMES } from '@sorte-perto/domain/games';
+import { toCents } from '@sorte-perto/domain/payout';
 
-import { drawName, formatDrawNumber, ordinalOf, yearOf } from '../drawNumber';
+import { drawName, formatDrawNumber } from '../drawNumber';
 import type { DrawRow } from '../tables';
 
 export type DrawsByName = ReadonlyMap<string, DrawRow>;
@@ -11,7 +12,7 @@ export type DrawsByName = ReadonlyMap<string, DrawRow>;
 export function firstPrizePaid({ game, prizes }: Pick<DrawRow, 'game' | 'prizes'>): number | null {
   const [best] = prizes;
   if (!best?.winners || best.tier !== GAMES[game].tiers[0]?.id) return null;
-  return Math.round(best.winners * best.amount * 100) / 100;
+  return toCents(best.winners * best.amount) / 100;
 }
 
 function drawDirectlyBefore(draw: DrawRow, known: DrawsByName): DrawRow | undefined {

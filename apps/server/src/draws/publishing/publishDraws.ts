@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/connect';
 import { sendNotice } from '../../database/notice';
 import { stampedWrite } from '../../database/stampedWrite';
+import { upsertRows } from '../../database/upsertRows';
 import { drawName } from '../drawNumber';
 import { draws, type DrawRow } from '../tables';
 import type { ValidDraw } from '../validation/validateDraw';
@@ -10,8 +11,8 @@ import { keysDisagree } from '../validation/validateKey';
 
 import { announce } from './announce';
 import { prepareIds } from './drawIds';
-import { loadNeighbourhood, saveRows } from './drawRows';
 import { jackpotOf, statedJackpots, type DrawsByName } from './jackpots';
+import { loadNeighbourhood } from './loadNeighbourhood';
 import { mergeDraw } from './mergeDraw';
 import { emptyTally, type Tally } from './tally';
 
@@ -66,11 +67,11 @@ export function publishDraws(db: Database, incoming: ValidDraw[], now: Date): Pr
     const changed: DrawRow[] = [];
     for (const row of combine(stored, incoming, idFor, now)) {
       const change = changeOf(stored.get(drawName(row)), row);
-      if (change !== 'unchanged') changed.push({ ...row, updatedAt });
+      if (change !== 'unchanged') changed.push(row);
       if (incomingNames.has(drawName(row))) tally[change]++;
     }
 
-    if (changed.length > 0) await saveRows(tx, changed);
+    await upsertRows(tx, draws, changed, updatedAt);
     for (const game of new Set(changed.map((row) => row.game))) {
       const added = changed.filter((row) => row.game === game && isNew(row));
       await sendNotice(tx, { subject: 'draws', game, announced: await announce(tx, added, now) });

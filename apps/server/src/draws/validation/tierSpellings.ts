@@ -1,6 +1,4 @@
-import { GAMES, type GameId, type Tier } from '@sorte-perto/domain/games';
-
-export const SUPER_14_TIER = 'super14';
+import { GAMES, SUPER_14_TIER, type GameId, type Tier } from '@sorte-perto/domain/games';
 
 // These match labels without spaces or dots. `\D{0,3}` stands where an accented letter or `º`
 // belongs, because a page with damaged accents has up to three characters in its place.

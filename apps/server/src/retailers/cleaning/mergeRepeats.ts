@@ -1,3 +1,4 @@
+import { comparePlain } from '@sorte-perto/domain/fold';
 import { SOLD_GAME_IDS } from '@sorte-perto/domain/games';
 import { PRECISIONS } from '@sorte-perto/domain/retailer';
 
@@ -16,7 +17,7 @@ function rank({ details }: ListedShop): string {
 }
 
 const bestFirst = (rows: ListedShop[]): ListedShop[] =>
-  [...groupBy(rows, rank)].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, [row]]) => row);
+  [...groupBy(rows, rank)].sort(([a], [b]) => comparePlain(a, b)).map(([, [row]]) => row);
 
 /** Under a four-digit postcode, each village can have its "Café Central, Largo da Igreja". */
 function splitByVillage(rows: ListedShop[]): Repeats[] {

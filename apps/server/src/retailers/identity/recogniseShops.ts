@@ -1,3 +1,5 @@
+import { comparePlain } from '@sorte-perto/domain/fold';
+
 import { groupBy } from '../groupBy';
 import type { ListedShop, Shop } from '../shop';
 
@@ -50,9 +52,7 @@ function findPairings(rows: ListedShop[], profiles: Profile<Shop>[]): Pairing[] 
 
 /** Content settles ties, so the order of the rows never counts. */
 const surestFirst = (a: Pairing, b: Pairing): number =>
-  b.score - a.score || compareText(a.id, b.id) || compareText(a.row.wordingKey, b.row.wordingKey);
-
-const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
+  b.score - a.score || comparePlain(a.id, b.id) || comparePlain(a.row.wordingKey, b.row.wordingKey);
 
 /** The id of the stored shop that each row is, for those that are one. No id is given twice. */
 export function recogniseShops(rows: ListedShop[], stored: Shop[]): Map<ListedShop, string> {

@@ -1,12 +1,13 @@
 import type { Database } from '../../database/connect';
 import { sendNotice } from '../../database/notice';
 import { stampedWrite } from '../../database/stampedWrite';
+import { upsertRows } from '../../database/upsertRows';
 import type { PreparedList } from '../prepareList';
 import { retailers } from '../tables';
 
 import { findObjection } from './findObjection';
 import { planRefresh, type RefreshPlan } from './planRefresh';
-import { readStoredShops, writeShops } from './storedShops';
+import { readStoredShops } from './storedShops';
 
 export interface RefreshOptions {
   dryRun?: boolean;
@@ -33,7 +34,7 @@ export function refreshShops(
     const writes = [...plan.added, ...plan.changed.map(({ after }) => after), ...plan.deactivated];
     if (writes.length && !objection && !dryRun) {
       onProgress?.(`Writing ${writes.length} shops`);
-      await writeShops(tx, writes, updatedAt);
+      await upsertRows(tx, retailers, writes, updatedAt);
       await sendNotice(tx, { subject: 'retailers' });
     }
     return { plan, objection };

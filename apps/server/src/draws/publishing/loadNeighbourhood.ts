@@ -1,18 +1,10 @@
-import { and, getTableColumns, inArray, or, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { ordinalOf, yearOf } from '@sorte-perto/domain/draw';
+import { and, inArray, or, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/connect';
-import { formatDrawNumber, ordinalOf, yearOf } from '../drawNumber';
+import { formatDrawNumber } from '../drawNumber';
 import { draws, type DrawRow } from '../tables';
 import type { ValidDraw } from '../validation/validateDraw';
-
-const COLUMNS = Object.entries(getTableColumns(draws));
-const JSON_FIELDS = sql.raw(
-  COLUMNS.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join(),
-);
-const INCOMING_VALUES = Object.fromEntries(
-  COLUMNS.map(([field]) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
-);
 
 /** The stored rows of `incoming` and of the draws next to them, which share their jackpots. */
 export function loadNeighbourhood(tx: Transaction, incoming: ValidDraw[]): Promise<DrawRow[]> {
@@ -34,12 +26,4 @@ export function loadNeighbourhood(tx: Transaction, incoming: ValidDraw[]): Promi
     .select()
     .from(draws)
     .where(and(inArray(draws.game, [...games]), isNear));
-}
-
-/** The rows travel as one JSON parameter: quicker than one for each value, and with no limit. */
-export async function saveRows(tx: Transaction, rows: DrawRow[]): Promise<void> {
-  await tx
-    .insert(draws)
-    .select(sql`select * from json_to_recordset(${JSON.stringify(rows)}) as draw(${JSON_FIELDS})`)
-    .onConflictDoUpdate({ target: draws.id, set: INCOMING_VALUES });
 }
