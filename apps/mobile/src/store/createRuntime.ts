@@ -29,7 +29,7 @@ export function createRuntime(services: Services): Runtime {
 
   const onPush: PushHandler = async (notification) => {
     if (notification.kind === 'forgotten') return subscription.renew(notification.id);
-    if (notification.kind === 'published') await alerts.announce(notification.draws);
+    if (notification.kind === 'published') return alerts.announce(notification.draws);
     void catchUp();
   };
 
